@@ -1,0 +1,83 @@
+package record
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"maps"
+	"regexp"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+)
+
+// maxUpdatedAt is the latest instant that a JavaScript Date can hold.
+const maxUpdatedAt = 8_640_000_000_000_000
+
+var idPattern = regexp.MustCompile(`^[A-Za-z0-9_-]+$`)
+
+const maxIDBytes = 64
+
+// ResolveChange applies last write wins to change and stored, which is nil for a new record.
+// When the result is StatusApplied, columnValues holds one value per field.
+func (t *Type) ResolveChange(userID string, change Change, stored *Record) (result Result, columnValues []any) {
+	if err := validateEnvelope(change); err != nil {
+		return RejectChange(change, StatusInvalid, err.Error()), nil
+	}
+	if t.Name == Profile && change.ID != userID {
+		return RejectChange(change, StatusForbidden, "profile id must be the signed-in user's id"), nil
+	}
+	if stored != nil && change.UpdatedAt <= stored.UpdatedAt {
+		return Result{Type: change.Type, ID: change.ID, Status: StatusStale, Record: stored}, nil
+	}
+	columnValues, err := t.mergeChange(change, stored)
+	if err != nil {
+		return RejectChange(change, StatusInvalid, err.Error()), nil
+	}
+	return Result{Type: change.Type, ID: change.ID, Status: StatusApplied}, columnValues
+}
+
+// RejectChange returns the result of a change that is not stored.
+func RejectChange(change Change, status Status, message string) Result {
+	return Result{Type: change.Type, ID: change.ID, Status: status, Message: message}
+}
+
+func validateEnvelope(change Change) error {
+	if len(change.ID) > maxIDBytes || !idPattern.MatchString(change.ID) {
+		return fmt.Errorf("id must be 1 to %d letters, digits, hyphens or underscores", maxIDBytes)
+	}
+	if change.UpdatedAt < 1 || change.UpdatedAt > maxUpdatedAt {
+		return fmt.Errorf("updatedAt must be between 1 and %d, got %d", maxUpdatedAt, change.UpdatedAt)
+	}
+	if !change.Deleted && change.Data == nil {
+		return errors.New("data is required unless deleted is true")
+	}
+	return nil
+}
+
+func (t *Type) mergeChange(change Change, stored *Record) ([]any, error) {
+	if change.Deleted {
+		return make([]any, len(t.Fields)), nil
+	}
+	data := change.Data
+	if stored != nil && !stored.Deleted {
+		data = map[string]any{}
+		if err := json.Unmarshal(stored.Data, &data); err != nil {
+			return nil, fmt.Errorf("decode stored record: %w", err)
+		}
+		maps.Copy(data, change.Data)
+	}
+	if err := t.validateData(data); err != nil {
+		return nil, err
+	}
+	return t.encodeColumns(data)
+}
+
+func (t *Type) validateData(data map[string]any) error {
+	err := t.schema.VisitJSON(data)
+	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+		path := append([]string{"data"}, schemaErr.JSONPointer()...)
+		return fmt.Errorf("%s: %s", strings.Join(path, "."), schemaErr.Reason)
+	}
+	return err
+}

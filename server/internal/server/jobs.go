@@ -1,0 +1,36 @@
+package server
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/robfig/cron/v3"
+
+	"roundbook/server/internal/httpapi"
+)
+
+type job struct {
+	name     string
+	schedule string
+	run      func(ctx context.Context) error
+}
+
+// startJobs schedules the background jobs. The returned function waits for running jobs.
+func startJobs(ctx context.Context, api *httpapi.API) (stopJobs func(), err error) {
+	jobs := []job{
+		{"delete expired rows", "@hourly", api.Store.DeleteExpiredRows},
+	}
+	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	for _, job := range jobs {
+		_, err := scheduler.AddFunc(job.schedule, func() {
+			if err := job.run(ctx); err != nil && ctx.Err() == nil {
+				api.Logger.Error("job failed", "job", job.name, "error", err)
+			}
+		})
+		if err != nil {
+			return nil, fmt.Errorf("schedule job %q: %w", job.name, err)
+		}
+	}
+	scheduler.Start()
+	return func() { <-scheduler.Stop().Done() }, nil
+}

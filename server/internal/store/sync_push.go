@@ -1,0 +1,90 @@
+package store
+
+import (
+	"context"
+
+	"github.com/jmoiron/sqlx"
+
+	"roundbook/server/internal/record"
+)
+
+// pushTransaction holds the state of one push. results is parallel to changes.
+type pushTransaction struct {
+	tx      *sqlx.Tx
+	userID  string
+	lastSeq int64
+	changes []record.Change
+	results []record.Result
+}
+
+// PushRecords applies changes in one transaction and returns one result per change.
+func (s *Store) PushRecords(ctx context.Context, userID string, changes []record.Change) ([]record.Result, error) {
+	results := make([]record.Result, len(changes))
+	indexesByType := map[*record.Type][]int{}
+	for index, change := range changes {
+		if recordType, ok := s.catalog[change.Type]; ok {
+			indexesByType[recordType] = append(indexesByType[recordType], index)
+		} else {
+			results[index] = record.RejectChange(change, record.StatusInvalid, "type is not a known record type")
+		}
+	}
+	err := s.runTransaction(ctx, func(tx *sqlx.Tx) error {
+		lastSeq, err := lockUser(ctx, tx, userID)
+		if err != nil {
+			return err
+		}
+		push := pushTransaction{tx: tx, userID: userID, lastSeq: lastSeq, changes: changes, results: results}
+		for recordType, indexes := range indexesByType {
+			if err := push.applyChanges(ctx, recordType, indexes); err != nil {
+				return err
+			}
+		}
+		_, err = tx.ExecContext(ctx, `UPDATE sync_counters SET last_seq = ? WHERE user_id = ?`, push.lastSeq, userID)
+		return err
+	})
+	return results, wrapError(err, "push records user_id=%s", userID)
+}
+
+// applyChanges uses one SELECT and one upsert. A repeated id is deferred
+// to a further pass, which sees the result of the first occurrence.
+func (p *pushTransaction) applyChanges(ctx context.Context, recordType *record.Type, indexes []int) error {
+	storedByID, err := p.selectStored(ctx, recordType, indexes)
+	if err != nil {
+		return err
+	}
+	var rows []recordRow
+	var deferredIndexes []int
+	appliedIDs := make(map[string]bool, len(indexes))
+	for _, index := range indexes {
+		change := p.changes[index]
+		if appliedIDs[change.ID] {
+			deferredIndexes = append(deferredIndexes, index)
+			continue
+		}
+		result, columnValues := recordType.ResolveChange(p.userID, change, storedByID[change.ID])
+		p.results[index] = result
+		if result.Status == record.StatusApplied {
+			p.lastSeq++
+			appliedIDs[change.ID] = true
+			rows = append(rows, recordRow{change: change, seq: p.lastSeq, columnValues: columnValues})
+		}
+	}
+	if err := upsertRecords(ctx, p.tx, p.userID, recordType, rows); err != nil || len(deferredIndexes) == 0 {
+		return err
+	}
+	return p.applyChanges(ctx, recordType, deferredIndexes)
+}
+
+func (p *pushTransaction) selectStored(ctx context.Context, recordType *record.Type, indexes []int) (map[string]*record.Record, error) {
+	args := []any{p.userID}
+	for _, index := range indexes {
+		args = append(args, p.changes[index].ID)
+	}
+	records, err := selectRecords(ctx, p.tx, recordType,
+		"FORCE INDEX (PRIMARY) WHERE user_id = ? AND id IN ("+repeatList("?", len(indexes))+")", args...)
+	storedByID := make(map[string]*record.Record, len(records))
+	for index := range records {
+		storedByID[records[index].ID] = &records[index]
+	}
+	return storedByID, err
+}

@@ -1,0 +1,20 @@
+CREATE TABLE profiles (
+  user_id VARCHAR(36) NOT NULL,
+  id VARCHAR(64) NOT NULL,
+  seq BIGINT NOT NULL,
+  updated_at BIGINT NOT NULL,
+  deleted BOOLEAN NOT NULL,
+  size_bytes INT NOT NULL,
+  name VARCHAR(200),
+  role VARCHAR(16),
+  dob DATE,
+  sex VARCHAR(16),
+  height_cm DOUBLE,
+  max_hr INT,
+  resting_hr INT,
+  weight_unit VARCHAR(16),
+  distance_unit VARCHAR(16),
+  PRIMARY KEY (user_id, id),
+  KEY by_seq (user_id, seq, size_bytes),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,0 +1,17 @@
+CREATE TABLE interval_plans (
+  user_id VARCHAR(36) NOT NULL,
+  id VARCHAR(64) NOT NULL,
+  seq BIGINT NOT NULL,
+  updated_at BIGINT NOT NULL,
+  deleted BOOLEAN NOT NULL,
+  size_bytes INT NOT NULL,
+  name VARCHAR(200),
+  warm_up_sec INT,
+  repeat_count INT,
+  effort LONGTEXT,
+  recovery LONGTEXT,
+  cool_down_sec INT,
+  PRIMARY KEY (user_id, id),
+  KEY by_seq (user_id, seq, size_bytes),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,0 +1,1 @@
+DROP TABLE nutrition_targets;

@@ -1,0 +1,22 @@
+CREATE TABLE camps (
+  user_id VARCHAR(36) NOT NULL,
+  id VARCHAR(64) NOT NULL,
+  seq BIGINT NOT NULL,
+  updated_at BIGINT NOT NULL,
+  deleted BOOLEAN NOT NULL,
+  size_bytes INT NOT NULL,
+  opponent VARCHAR(200),
+  start_date DATE,
+  weigh_in_date DATE,
+  fight_date DATE,
+  target_kg DOUBLE,
+  start_kg DOUBLE,
+  weight_class_id VARCHAR(64),
+  phases LONGTEXT,
+  official_kg DOUBLE,
+  result VARCHAR(16),
+  PRIMARY KEY (user_id, id),
+  KEY by_seq (user_id, seq, size_bytes),
+  KEY by_time (user_id, deleted, fight_date),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,0 +1,21 @@
+CREATE TABLE readiness_days (
+  user_id VARCHAR(36) NOT NULL,
+  id VARCHAR(64) NOT NULL,
+  seq BIGINT NOT NULL,
+  updated_at BIGINT NOT NULL,
+  deleted BOOLEAN NOT NULL,
+  size_bytes INT NOT NULL,
+  local_date DATE,
+  score INT,
+  sleep_min INT,
+  sleep_source VARCHAR(16),
+  resting_hr INT,
+  resting_hr_source VARCHAR(16),
+  hrv_ms DOUBLE,
+  hrv_metric VARCHAR(16),
+  hrv_source VARCHAR(16),
+  PRIMARY KEY (user_id, id),
+  KEY by_seq (user_id, seq, size_bytes),
+  KEY by_time (user_id, deleted, local_date),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
