@@ -1,0 +1,3 @@
+export function CampScreen(): null {
+  return null;
+}

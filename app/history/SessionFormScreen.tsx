@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { SessionFields } from '@/components/log/SessionFields';
+import { createSessionSchema, toSessionInput } from '@/components/log/sessionFormSchema';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { RecordLoader } from '@/components/ui/screens/RecordLoader';
+import { useProfile } from '@/hooks/account/useProfile';
+import { useServices, useUserRuntime } from '@/hooks/runtime/useRuntime';
+import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
+import { useShowToast } from '@/hooks/ui/useShowToast';
+import { getText } from '@/i18n/getText';
+import { buildSession } from '@/lib/domain/session/session';
+import type { ScreenProps } from '@/types/navigation/root';
+import type { Session } from '@/types/records';
+
+export function SessionFormScreen({ route: { params } }: ScreenProps<'SessionForm'>): ReactElement {
+  if ('draft' in params) return <NewSessionForm draft={params.draft} />;
+  return (
+    <RecordLoader type="session" id={params.sessionId}>
+      {(session) => <SessionForm original={session} />}
+    </RecordLoader>
+  );
+}
+
+function NewSessionForm({ draft }: { draft: Partial<Session> }): ReactElement {
+  const { clock, createId } = useServices();
+  // The id is allocated once, so that saving twice writes one record.
+  const [session] = useState(() => buildSession({ id: createId(), ...draft }, clock.now()));
+  return <SessionForm original={session} isNew />;
+}
+
+function SessionForm({ original, isNew }: { original: Session; isNew?: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const { records, services } = useUserRuntime();
+  const { distanceUnit } = useProfile();
+  const showToast = useShowToast();
+  const form = useForm({
+    resolver: zodResolver(createSessionSchema(original, distanceUnit, services.clock)),
+    defaultValues: toSessionInput(original, distanceUnit),
+  });
+
+  async function saveSession(session: Session): Promise<void> {
+    await records.saveRecord('session', session);
+    showToast({
+      message: getText(isNew ? 'history.log.saved' : 'history.form.updated', {
+        type: getText(`common.sessionTypes.${session.type}`),
+      }),
+    });
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={getText(isNew ? 'history.form.newTitle' : 'history.form.editTitle')}
+      onSubmit={saveSession}
+    >
+      <SessionFields isTypeFixed={original.source === 'gps'} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function NutritionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookedTodayCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GymSettingsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AutoSessionCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StrapSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { FoodEntry } from '@/types/records';
+
+export function FoodEntryRow(_props: { entry: FoodEntry }): null {
+  return null;
+}

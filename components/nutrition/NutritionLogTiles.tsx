@@ -1,0 +1,3 @@
+export function NutritionLogTiles(_props: { onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WaterCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthSettingsRow(): null {
+  return null;
+}

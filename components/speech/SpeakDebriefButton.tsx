@@ -1,0 +1,3 @@
+export function SpeakDebriefButton(_props: { sessionId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpeakLogTile(_props: { onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TemplateShortcuts(_props: { onClose: () => void }): null {
+  return null;
+}

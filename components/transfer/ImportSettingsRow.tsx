@@ -1,0 +1,3 @@
+export function ImportSettingsRow(): null {
+  return null;
+}

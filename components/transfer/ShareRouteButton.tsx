@@ -1,0 +1,5 @@
+import type { Session } from '@/types/records';
+
+export function ShareRouteButton(_props: { session: Session }): null {
+  return null;
+}

@@ -1,0 +1,136 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { SPACING } from '@/constants/layout';
+import { useSyncStatus } from '@/hooks/data/useSyncStatus';
+import { useAction } from '@/hooks/ui/useAction';
+import { useIsTablet } from '@/hooks/ui/useIsTablet';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { Stack } from '../layout/Stack';
+import { ContentFrame, useContentFrameStyle } from './ContentFrame';
+import { PageBackdrop, PageHeader, type PageHeaderProps } from './PageHeader';
+import { ScreenStatusBar } from './ScreenStatusBar';
+
+/** A virtualized list that follows a screen's children. */
+export interface ScreenList<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  onEndReached?: () => void;
+}
+
+interface TabScreenProps<Item> extends PageHeaderProps {
+  /** Start with a card: the accent backdrop runs behind the first child. */
+  children: ReactNode;
+  list?: ScreenList<Item>;
+  /** A second pane on a tablet, which scrolls by itself. Null keeps the pane empty. */
+  detail?: ReactNode;
+  /** Stays above the tab bar. */
+  footer?: ReactNode;
+}
+
+/** The frame of a tab: accent header, pull to sync, and room for the floating tab bar. */
+export function TabScreen<Item>({
+  children,
+  list,
+  detail,
+  footer,
+  actions,
+  ...headerProps
+}: TabScreenProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frameStyle = useContentFrameStyle('wide');
+  const refresh = useAction(useSyncStatus((status) => status.requestSync));
+  const tabBarClearance = {
+    paddingBottom: (useContext(BottomTabBarHeightContext) ?? insets.bottom) + SPACING.md,
+  };
+  const header = (
+    <PageHeader
+      {...headerProps}
+      actions={
+        <>
+          <SyncIndicator />
+          {actions}
+        </>
+      }
+    />
+  );
+  const isSplit = useIsTablet() && detail !== undefined;
+
+  const scroller = (
+    <FlatList
+      data={list?.items}
+      keyExtractor={list?.getKey}
+      renderItem={({ item }) => (
+        <View style={[styles.item, !isSplit && frameStyle]}>{list?.renderItem(item)}</View>
+      )}
+      onEndReached={list?.onEndReached}
+      ListHeaderComponent={
+        isSplit ? (
+          <Stack>{children}</Stack>
+        ) : (
+          <>
+            <PageBackdrop />
+            <View style={frameStyle}>
+              {header}
+              {children}
+            </View>
+          </>
+        )
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isPending}
+          tintColor={colors.muted}
+          onRefresh={refresh.run}
+        />
+      }
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      removeClippedSubviews={false}
+      style={styles.pane}
+      contentContainerStyle={footer ? styles.aboveFooter : tabBarClearance}
+    />
+  );
+
+  return (
+    <View style={[styles.pane, { backgroundColor: colors.background }]}>
+      <ScreenStatusBar isOnDark />
+      <View style={{ height: insets.top, backgroundColor: colors.headerTop }} />
+      {isSplit ? (
+        <Stack isFlexible>
+          <PageBackdrop />
+          <View style={frameStyle}>{header}</View>
+          <View style={[frameStyle, styles.panes]}>
+            <View style={styles.pane}>{scroller}</View>
+            <ScrollView
+              style={styles.pane}
+              contentContainerStyle={tabBarClearance}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Stack>{detail}</Stack>
+            </ScrollView>
+          </View>
+        </Stack>
+      ) : (
+        scroller
+      )}
+      {footer && (
+        <ContentFrame width="narrow" style={[styles.footer, tabBarClearance]}>
+          {footer}
+        </ContentFrame>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  item: { paddingTop: SPACING.md },
+  aboveFooter: { paddingBottom: SPACING.xs },
+  footer: { paddingTop: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+export function WeighInLogTile(_props: { onClose: () => void }): null {
+  return null;
+}

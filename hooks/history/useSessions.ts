@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getText } from '@/i18n/getText';
+import {
+  getTrainingTotals,
+  listRecentSessions,
+  type TrainingTotals,
+} from '@/lib/db/history/sessions';
+import type { DateRange } from '@/lib/db/history/timeline';
+import { sessions } from '@/lib/db/schema/sessions';
+import { repeatSession } from '@/lib/domain/session/session';
+import type { Session } from '@/types/records';
+import { useDatabaseQuery } from '../data/useDatabaseQuery';
+import { useQuickSave } from '../data/useRecords';
+import { useServices } from '../runtime/useRuntime';
+import { type Action, useAction } from '../ui/useAction';
+
+export function useSessionCount(): UseQueryResult<number> {
+  return useDatabaseQuery({
+    queryKey: ['sessionCount'],
+    tables: [sessions],
+    read: async (db) => db.$count(sessions),
+  });
+}
+
+export function useRecentSessions(): UseQueryResult<Session[]> {
+  return useDatabaseQuery({
+    queryKey: ['recentSessions'],
+    tables: [sessions],
+    read: listRecentSessions,
+  });
+}
+
+export function useTrainingTotals(range: DateRange): UseQueryResult<TrainingTotals> {
+  return useDatabaseQuery({
+    queryKey: ['trainingTotals', range],
+    tables: [sessions],
+    read: (db) => getTrainingTotals(db, range),
+  });
+}
+
+export function useRepeatSession(): Action<[Session]> {
+  const { clock, createId } = useServices();
+  const saveQuickly = useQuickSave();
+  return useAction((original: Session) =>
+    saveQuickly(
+      'session',
+      repeatSession(original, createId(), clock.now()),
+      getText('history.log.saved', { type: getText(`common.sessionTypes.${original.type}`) }),
+    ),
+  );
+}

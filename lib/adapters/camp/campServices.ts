@@ -1,0 +1,5 @@
+import type { CampServices } from '@/types/services/camp';
+
+export function createCampServices(): CampServices {
+  return {};
+}

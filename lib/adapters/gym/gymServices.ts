@@ -1,0 +1,5 @@
+import type { GymServices } from '@/types/services/gym';
+
+export function createGymServices(): GymServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NutritionServices } from '@/types/services/nutrition';
+
+export function createNutritionServices(): NutritionServices {
+  return {};
+}

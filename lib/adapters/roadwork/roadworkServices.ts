@@ -1,0 +1,5 @@
+import type { RoadworkServices } from '@/types/services/roadwork';
+
+export function createRoadworkServices(): RoadworkServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TransferServices } from '@/types/services/transfer';
+
+export function createTransferServices(): TransferServices {
+  return {};
+}

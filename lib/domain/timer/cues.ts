@@ -1,0 +1,33 @@
+import type { Cue } from '@/types/services/timer';
+import { type PhaseKind, type TimerState, WARNING_MS } from './timerState';
+
+/** A later cue would mislead the fighter, so it is not played. */
+export const MAX_CUE_DELAY_MS = 2000;
+
+const CUE_BY_PHASE: Record<PhaseKind, Cue | null> = {
+  preparation: null,
+  work: 'round_start',
+  rest: 'round_end',
+};
+
+/**
+ * Returns the cue for the change from `previous` to `current`, or null.
+ * `elapsedMs` is not capped at the end of the schedule.
+ */
+export function getDueCue(
+  previous: TimerState | null,
+  current: TimerState,
+  elapsedMs: number,
+): Cue | null {
+  const { phase } = current;
+  const selectIfOnTime = (cue: Cue | null, dueMs: number): Cue | null =>
+    elapsedMs - dueMs <= MAX_CUE_DELAY_MS ? cue : null;
+
+  if (current.isFinished)
+    return previous?.isFinished ? null : selectIfOnTime('final_bell', phase.endMs);
+  if (previous?.phase.index !== phase.index)
+    return selectIfOnTime(CUE_BY_PHASE[phase.kind], phase.startMs);
+  if (current.isWarning && !previous.isWarning)
+    return selectIfOnTime('warning', phase.endMs - WARNING_MS);
+  return null;
+}

@@ -1,0 +1,86 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApi } from '@/lib/api/client';
+import { logUnexpectedError } from '@/lib/api/errors';
+import { createTaskQueue } from '@/lib/createTaskQueue';
+import { getDatabaseFileName } from '@/lib/db/openDatabase';
+import { logError } from '@/lib/logError';
+import type { Services } from '@/types/services/services';
+import { monitorAccount } from './accountMonitor';
+import type { AuthStatus } from './authStore';
+import { queueRevocation, sendRevocations } from './revocations';
+import { openUserRuntime, type UserRuntime } from './userRuntime';
+
+export interface UserStatus {
+  /** Null while signed out, and while the database opens. */
+  runtime: UserRuntime | null;
+  hasOpenFailed: boolean;
+  /** Opens the runtime of the signed-in user, after closing any other. */
+  updateRuntime(): Promise<void>;
+  /** Keeps the user's database, with any pending writes. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+export function createUserStore(
+  services: Services,
+  authStore: StoreApi<AuthStatus>,
+): StoreApi<UserStatus> {
+  const enqueueTask = createTaskQueue();
+  const store = createStore<UserStatus>((_set, get) => ({
+    runtime: null,
+    hasOpenFailed: false,
+    updateRuntime: () => enqueueTask(replaceRuntime),
+    async signOut() {
+      const { session, clearSession } = authStore.getState();
+      if (session) await queueRevocation(services, session.sessionToken);
+      await clearSession();
+      sendRevocations(services).catch(logUnexpectedError);
+    },
+    async deleteAccount() {
+      const { runtime, updateRuntime } = get();
+      if (!runtime) return;
+      await runtime.api.DELETE('/me');
+      await authStore.getState().clearSession();
+      await updateRuntime();
+      await services.databaseFiles.deleteDatabase(getDatabaseFileName(runtime.userId));
+    },
+  }));
+
+  async function replaceRuntime(): Promise<void> {
+    const userId = authStore.getState().session?.user.id;
+    const previous = store.getState().runtime;
+    if (previous?.userId === userId) return;
+    store.setState({ runtime: null, hasOpenFailed: false });
+    await previous?.close();
+    if (userId === undefined) return;
+    try {
+      store.setState({ runtime: await startRuntime(userId) });
+    } catch (error) {
+      logError(error);
+      store.setState({ hasOpenFailed: true });
+    }
+  }
+
+  async function startRuntime(userId: string): Promise<UserRuntime> {
+    const api = createApi({
+      apiUrl: services.apiUrl,
+      network: services.network,
+      // A request that outlives its user must not carry the next user's token.
+      getSessionToken() {
+        const { session } = authStore.getState();
+        return session?.user.id === userId ? session.sessionToken : null;
+      },
+      onUnauthorized: () => authStore.setState({ isSessionExpired: true }),
+    });
+    const runtime = await openUserRuntime(userId, services, api);
+    monitorAccount(runtime, authStore);
+    void runtime.syncStore.getState().requestSync();
+    return runtime;
+  }
+
+  authStore.subscribe((current, previous) => {
+    if (current.session?.user.id !== previous.session?.user.id)
+      void store.getState().updateRuntime();
+  });
+  return store;
+}

@@ -1,0 +1,3 @@
+import { runGo, runScript } from './environment';
+
+void runScript(() => runGo(process.argv.slice(2)));

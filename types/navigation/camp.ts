@@ -1,0 +1,1 @@
+export type CampParamList = Record<never, never>;

@@ -1,0 +1,3 @@
+export type GymParamList = Record<never, never>;
+
+export type GymTabParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type NutritionParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoadworkParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SpeechParamList = Record<never, never>;

@@ -1,0 +1,3 @@
+export type TimerParamList = {
+  RunningTimer: undefined;
+};
