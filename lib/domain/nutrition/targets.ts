@@ -1,0 +1,46 @@
+import type { Profile } from '@/types/records';
+import { getAgeYears, type LocalDate } from '../common/dates';
+import { allocateMacros, calculateExpenditureKcal, type EnergyInputs } from './energy';
+import type { Macros } from './macros';
+
+const ASSUMED_WEIGHT_KG = { male: 72, female: 60, unknown: 66 };
+const WATER_ML_PER_KG = 40;
+const WATER_STEP_ML = 250;
+const KCAL_STEP = 10;
+
+export interface DailyTargets extends Macros {
+  waterMl: number;
+}
+
+/** What the log holds about the body on one date. */
+export interface BodyFigures {
+  /** Null before the first weigh-in. */
+  latestKg: number | null;
+  dailyTrainingHours: number;
+}
+
+export function getEnergyInputs(
+  { sex, heightCm, dob }: Pick<Profile, 'sex' | 'heightCm' | 'dob'>,
+  { latestKg, dailyTrainingHours }: BodyFigures,
+  localDate: LocalDate,
+): EnergyInputs {
+  return {
+    sex,
+    heightCm,
+    weightKg: latestKg ?? ASSUMED_WEIGHT_KG[sex ?? 'unknown'],
+    ageYears: getAgeYears(dob, localDate),
+    dailyTrainingHours,
+  };
+}
+
+/** Returns targets that hold the current weight. */
+export function getDefaultTargets(inputs: EnergyInputs): DailyTargets {
+  return {
+    ...allocateMacros(roundUp(calculateExpenditureKcal(inputs), KCAL_STEP), inputs),
+    waterMl: roundUp(inputs.weightKg * WATER_ML_PER_KG, WATER_STEP_ML),
+  };
+}
+
+function roundUp(value: number, step: number): number {
+  return Math.ceil(value / step) * step;
+}
