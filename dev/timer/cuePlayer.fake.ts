@@ -4,6 +4,7 @@ import type { Cue, CuePlayer } from '@/types/services/timer';
 interface CueControls {
   playedCues: Cue[];
   isSessionActive: boolean;
+  isDucking: boolean;
 }
 
 export interface FakeCuePlayer extends CuePlayer {
@@ -11,11 +12,16 @@ export interface FakeCuePlayer extends CuePlayer {
 }
 
 export function createFakeCuePlayer(): FakeCuePlayer {
-  const controls = createStore<CueControls>(() => ({ playedCues: [], isSessionActive: false }));
+  const controls = createStore<CueControls>(() => ({
+    playedCues: [],
+    isSessionActive: false,
+    isDucking: false,
+  }));
   return {
     controls,
     startAudioSession: async () => controls.setState({ isSessionActive: true }),
     stopAudioSession: () => controls.setState({ isSessionActive: false }),
+    setDucking: async (isDucking) => controls.setState({ isDucking }),
     playCue: async (cue) =>
       controls.setState(({ playedCues }) => ({ playedCues: [...playedCues, cue] })),
   };

@@ -23,14 +23,12 @@ export function useStartTimer(): Action<[RoundSetup & { type: SessionType }]> {
   return useAction(async (setup) => {
     if (activityStore.getState().activity === 'run')
       return showToast({ message: getText('timer.setup.runActive') });
-    const write = timerStore
-      .getState()
-      .startTimer({
-        type: setup.type,
-        rounds: buildRounds(setup),
-        preparationSec,
-        templateId: null,
-      });
+    const write = timerStore.getState().startTimer({
+      type: setup.type,
+      rounds: buildRounds(setup),
+      preparationSec,
+      templateId: null,
+    });
     navigation.navigate('RunningTimer');
     await write;
   });

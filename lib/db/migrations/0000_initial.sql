@@ -164,6 +164,22 @@ CREATE TABLE `record_versions` (
 );
 --> statement-breakpoint
 CREATE INDEX `record_versions_by_state` ON `record_versions` (`sync_state`);--> statement-breakpoint
+CREATE TABLE `auto_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`local_date` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`low_since_ms` integer
+);
+--> statement-breakpoint
+CREATE TABLE `heart_rate_samples` (
+	`session_id` text NOT NULL,
+	`offset_sec` integer NOT NULL,
+	`bpm` integer NOT NULL,
+	PRIMARY KEY(`session_id`, `offset_sec`)
+);
+--> statement-breakpoint
 CREATE TABLE `heart_rate_series` (
 	`id` text PRIMARY KEY NOT NULL,
 	`bpm_by_second` text NOT NULL
