@@ -1,8 +1,10 @@
-import type { RoadworkServices } from '@/types/services/roadwork';
 import type { CoreFakes } from '../core/coreFakes';
+import { createFakeLocation, type FakeLocation } from './location.fake';
 
-export type RoadworkFakes = RoadworkServices;
+export interface RoadworkFakes {
+  location: FakeLocation;
+}
 
-export function createRoadworkFakes(_core: CoreFakes): RoadworkFakes {
-  return {};
+export function createRoadworkFakes(core: CoreFakes): RoadworkFakes {
+  return { location: createFakeLocation(core) };
 }

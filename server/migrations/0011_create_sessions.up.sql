@@ -20,6 +20,7 @@ CREATE TABLE sessions (
   template_id VARCHAR(64),
   mode VARCHAR(16),
   distance_m DOUBLE,
+  intervals LONGTEXT,
   PRIMARY KEY (user_id, id),
   KEY by_seq (user_id, seq, size_bytes),
   KEY by_time (user_id, deleted, start_at),

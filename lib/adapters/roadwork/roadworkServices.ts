@@ -1,5 +1,6 @@
 import type { RoadworkServices } from '@/types/services/roadwork';
+import { location } from './location';
 
 export function createRoadworkServices(): RoadworkServices {
-  return {};
+  return { location };
 }

@@ -124,6 +124,13 @@ CREATE TABLE `interval_plans` (
 	`cool_down_sec` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `recording_points` (
+	`offset_sec` real PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracy_m` real
+);
+--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`segments` text NOT NULL
@@ -145,7 +152,8 @@ CREATE TABLE `sessions` (
 	`max_hr` integer,
 	`template_id` text,
 	`mode` text,
-	`distance_m` real
+	`distance_m` real,
+	`intervals` text
 );
 --> statement-breakpoint
 CREATE INDEX `sessions_by_date` ON `sessions` (`local_date`,`start_at`,`id`);--> statement-breakpoint

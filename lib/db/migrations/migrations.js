@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 1cc46f5f76d8
+// ce99ba64898d

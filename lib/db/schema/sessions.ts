@@ -20,6 +20,7 @@ export const sessions = sqliteTable(
     templateId: text(),
     mode: text().$type<Session['mode']>(),
     distanceM: real(),
+    intervals: text({ mode: 'json' }).$type<Session['intervals']>(),
   },
   (table) => [
     index('sessions_by_date').on(table.localDate, table.startAt, table.id),

@@ -57,6 +57,7 @@ export function buildSession(fields: Partial<Session> & { id: string }, nowMs: n
     templateId: null,
     mode: type === 'roadwork' ? 'run' : null,
     distanceM: null,
+    intervals: null,
     ...fields,
   };
 }

@@ -6,7 +6,9 @@ components:
       required: [segments]
       properties:
         segments:
-          description: A manual pause starts a new segment. A point is [lat, lon, offsetSec, accuracyM].
+          description: >-
+            A manual pause starts a new segment. A point is [lat, lon, offsetSec, accuracyM].
+            offsetSec counts from the session's startAt, pauses included. Only accuracyM can be null.
           type: array
           items:
             type: array

@@ -22,6 +22,20 @@ components:
         templateId: { $ref: 'fields.yaml#/components/schemas/OptionalId' }
         mode: { type: string, nullable: true, enum: [run, walk, ride, null] }
         distanceM: { type: number, nullable: true, minimum: 0, maximum: 3000000 }
+        intervals:
+          description: The steps done in interval roadwork, in order.
+          type: array
+          nullable: true
+          maxItems: 101
+          items: { $ref: '#/components/schemas/IntervalResult' }
+    IntervalResult:
+      type: object
+      required: [kind, durationSec, distanceM, avgHr]
+      properties:
+        kind: { type: string, enum: [warm_up, effort, recovery, cool_down] }
+        durationSec: { type: number, minimum: 0, maximum: 86400 }
+        distanceM: { type: number, nullable: true, minimum: 0, maximum: 3000000 }
+        avgHr: { $ref: 'fields.yaml#/components/schemas/OptionalBpm' }
     Round:
       type: object
       required: [index, workSec, restSec]
@@ -44,7 +58,9 @@ components:
       required: [bpmBySecond]
       properties:
         bpmBySecond:
-          description: One entry per second of the session. Null is a gap.
+          description: >-
+            One entry per second of the session. Null is a gap. For recorded roadwork, the index is
+            the route's offsetSec, so it includes pauses.
           type: array
           maxItems: 86400
           items: { $ref: 'fields.yaml#/components/schemas/OptionalBpm' }
