@@ -9,8 +9,9 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { getText, type TextKey } from '@/i18n/getText';
 
 const RPE_ROWS = [
-  [1, 2, 3, 4, 5],
-  [6, 7, 8, 9, 10],
+  [1, 2, 3, 4],
+  [5, 6, 7],
+  [8, 9, 10],
 ];
 
 export function getRpeText(rpe: number): string {
@@ -21,9 +22,9 @@ export function getRpeText(rpe: number): string {
 export function RpeGrid({ onSelect }: { onSelect: (rpe: number) => void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       {RPE_ROWS.map((values) => (
-        <Row key={values[0]} gap="xs">
+        <Row key={values[0]} gap="sm">
           {values.map((rpe) => (
             <Touchable
               key={rpe}
@@ -40,7 +41,7 @@ export function RpeGrid({ onSelect }: { onSelect: (rpe: number) => void }): Reac
               onPress={() => onSelect(rpe)}
             >
               <AppText variant="metric">{rpe}</AppText>
-              <AppText variant="tab" numberOfLines={1}>
+              <AppText variant="badge" numberOfLines={1}>
                 {getRpeText(rpe)}
               </AppText>
             </Touchable>
