@@ -23,6 +23,7 @@ func FuzzRequestBody(f *testing.F) {
 		`{"records": [{"type": "session", "id": "b", "updatedAt": 2, "data": {"type": "bag", "startAt": "2027-01-12T08:00:00+01:00", "localDate": "2027-01-12", "durationSec": 1e2, "notes": "", "source": "timer", "rounds": [{"index": 0, "workSec": 1, "restSec": 0}]}}]}`,
 	} {
 		f.Add([]byte(body))
+		f.Add([]byte(strings.ReplaceAll(body, `""`, "\"\xff\\ud800\"")))
 	}
 	server := testserver.Start(f)
 	user := server.CreateUser()

@@ -2,11 +2,15 @@ package store
 
 import (
 	"context"
+	"slices"
+	"sync"
 
 	"github.com/jmoiron/sqlx"
 
 	"roundbook/server/internal/record"
 )
+
+const changesPerGoroutine = 64
 
 // pushTransaction holds the state of one push. results is parallel to changes.
 type pushTransaction struct {
@@ -52,6 +56,7 @@ func (p *pushTransaction) applyChanges(ctx context.Context, recordType *record.T
 	if err != nil {
 		return err
 	}
+	columnValues := p.resolveChanges(recordType, indexes, storedByID)
 	var rows []recordRow
 	var deferredIndexes []int
 	appliedIDs := make(map[string]bool, len(indexes))
@@ -59,20 +64,33 @@ func (p *pushTransaction) applyChanges(ctx context.Context, recordType *record.T
 		change := p.changes[index]
 		if appliedIDs[change.ID] {
 			deferredIndexes = append(deferredIndexes, index)
-			continue
-		}
-		result, columnValues := recordType.ResolveChange(p.userID, change, storedByID[change.ID])
-		p.results[index] = result
-		if result.Status == record.StatusApplied {
+		} else if p.results[index].Status == record.StatusApplied {
 			p.lastSeq++
 			appliedIDs[change.ID] = true
-			rows = append(rows, recordRow{change: change, seq: p.lastSeq, columnValues: columnValues})
+			rows = append(rows, recordRow{change: change, seq: p.lastSeq, columnValues: columnValues[index]})
 		}
 	}
 	if err := upsertRecords(ctx, p.tx, p.userID, recordType, rows); err != nil || len(deferredIndexes) == 0 {
 		return err
 	}
 	return p.applyChanges(ctx, recordType, deferredIndexes)
+}
+
+// resolveChanges validates the changes at indexes in parallel and sets their results.
+// The returned column values are parallel to p.changes.
+func (p *pushTransaction) resolveChanges(recordType *record.Type, indexes []int, storedByID map[string]*record.Record) [][]any {
+	columnValues := make([][]any, len(p.changes))
+	var group sync.WaitGroup
+	for chunk := range slices.Chunk(indexes, changesPerGoroutine) {
+		group.Go(func() {
+			for _, index := range chunk {
+				change := p.changes[index]
+				p.results[index], columnValues[index] = recordType.ResolveChange(p.userID, change, storedByID[change.ID])
+			}
+		})
+	}
+	group.Wait()
+	return columnValues
 }
 
 func (p *pushTransaction) selectStored(ctx context.Context, recordType *record.Type, indexes []int) (map[string]*record.Record, error) {
