@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { PortraitTimer } from '@/components/timer/running/PortraitTimer';
+import { RunningTimer } from '@/components/timer/running/RunningTimer';
 import { TimerResult } from '@/components/timer/TimerResult';
 import { useTimer } from '@/hooks/timer/useTimer';
 import { DARK_THEME, ThemeContext } from '@/hooks/ui/useTheme';
@@ -22,7 +22,7 @@ export function RunningTimerScreen({ navigation }: ScreenProps<'RunningTimer'>):
 
   return (
     <ThemeContext value={DARK_THEME}>
-      {plan && <PortraitTimer plan={plan} />}
+      {plan && <RunningTimer plan={plan} />}
       {savedSessionId !== null && <TimerResult sessionId={savedSessionId} />}
     </ThemeContext>
   );

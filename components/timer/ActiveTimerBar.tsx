@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityBar } from '@/components/ui/layout/ActivityBar';
-import { useTimer } from '@/hooks/timer/useTimer';
-import { useAction } from '@/hooks/ui/useAction';
+import { usePauseToggle, useTimer } from '@/hooks/timer/useTimer';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
+import { getPhaseTitle } from '@/i18n/phaseText';
 import { formatClock } from '@/lib/domain/common/duration';
-import { getPhaseColor, getPhaseTitle } from './phaseDisplay';
+import { selectPhaseStyle } from './phaseStyle';
 
 /** Shows a running timer on every tab, and opens its result after the final bell. */
 export function ActiveTimerBar(): ReactElement | null {
@@ -21,14 +21,14 @@ export function ActiveTimerBar(): ReactElement | null {
 }
 
 function TimerBar({ onOpen }: { onOpen: () => void }): ReactElement | null {
-  const { run, state, pauseTimer, resumeTimer } = useTimer((status) => status);
-  const pauseToggle = useAction(state?.isPaused ? resumeTimer : pauseTimer);
+  const { run, state } = useTimer((status) => status);
+  const pauseToggle = usePauseToggle();
   if (!run || !state) return null;
   return (
     <ActivityBar
       title={getPhaseTitle(state.phase, run.plan)}
       value={formatClock(state.phaseRemainingSec)}
-      color={getPhaseColor(state)}
+      color={selectPhaseStyle({ state }).color}
       isPaused={state.isPaused}
       onOpen={onOpen}
       onTogglePause={pauseToggle.run}

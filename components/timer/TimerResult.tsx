@@ -6,8 +6,8 @@ import { RpeGrid } from '@/components/log/RpeGrid';
 import { SpeakDebriefButton } from '@/components/speech/SpeakDebriefButton';
 import { Button } from '@/components/ui/controls/Button';
 import { QueryView } from '@/components/ui/feedback/QueryView';
-import { Card } from '@/components/ui/layout/Card';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
+import { AppText } from '@/components/ui/text/AppText';
 import { useRecord } from '@/hooks/data/useRecords';
 import { useUserRuntime } from '@/hooks/runtime/useRuntime';
 import { useAction } from '@/hooks/ui/useAction';
@@ -31,7 +31,8 @@ export function TimerResult({ sessionId }: { sessionId: string }): ReactElement 
       backLabel={getText('common.close')}
       footer={
         <Button
-          variant="plain"
+          variant="secondary"
+          size="glove"
           label={getText('timer.result.skip')}
           onPress={() => navigation.goBack()}
         />
@@ -40,9 +41,10 @@ export function TimerResult({ sessionId }: { sessionId: string }): ReactElement 
       <QueryView query={sessionQuery}>
         {(session) => session && <SessionSummaryCard session={session} />}
       </QueryView>
-      <Card title={getText('timer.result.question')}>
-        <RpeGrid onSelect={rating.run} />
-      </Card>
+      <AppText role="heading" variant="metricSmall" isCentered>
+        {getText('timer.result.question')}
+      </AppText>
+      <RpeGrid onSelect={rating.run} />
       <SpeakDebriefButton sessionId={sessionId} />
       <Button
         variant="secondary"

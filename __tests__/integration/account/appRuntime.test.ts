@@ -58,14 +58,12 @@ describe('after a 401', () => {
 
   it('stays signed in until the running timer ends', async () => {
     const { timerStore, syncStore } = await signIn(user);
-    await timerStore
-      .getState()
-      .startTimer({
-        type: 'bag',
-        rounds: buildRounds(DEFAULT_ROUND_SETUP),
-        preparationSec: 0,
-        templateId: null,
-      });
+    await timerStore.getState().startTimer({
+      type: 'bag',
+      rounds: buildRounds(DEFAULT_ROUND_SETUP),
+      preparationSec: 0,
+      templateId: null,
+    });
     await user.api.DELETE('/auth/session');
     await syncStore.getState().requestSync();
     expect(app.authStore.getState()).toMatchObject({

@@ -33,7 +33,12 @@ export function StopSheet({ onClose }: { onClose: () => void }): ReactElement {
         label={getText('timer.stop.resume')}
         onPress={resume.run}
       />
-      <Button variant="plain" label={getText('timer.stop.discard')} onPress={discard.run} />
+      <Button
+        variant="plain"
+        size="glove"
+        label={getText('timer.stop.discard')}
+        onPress={discard.run}
+      />
     </Sheet>
   );
 }

@@ -1,58 +1,56 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { ProgressRing } from '@/components/charts/ProgressRing';
+import { Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
-import { getMetricStyle } from '@/constants/typography';
-import { useTimer } from '@/hooks/timer/useTimer';
+import { useIsTimerPaused, usePhaseText, useTimer } from '@/hooks/timer/useTimer';
 import { getText } from '@/i18n/getText';
-import { formatClock } from '@/lib/domain/common/duration';
-import type { TimerPlan } from '@/lib/domain/timer/timerRun';
-import { getNextPhaseText, getPhaseColor, getPhaseTitle } from '../phaseDisplay';
+import { getNextPhaseText, getPhaseTitle } from '@/i18n/phaseText';
+import { selectPhaseStyle } from '../phaseStyle';
+import { ClockDigits } from './ClockDigits';
+import { MeasuredArea } from './MeasuredArea';
 
+// Shares of the ring's diameter.
 const STROKE_RATIO = 0.046;
-// The font size is this share of the ring, divided by the clock's character count.
-const CLOCK_WIDTH_RATIO = 1.28;
+const CONTENT_RATIO = 0.72;
 
 /** The countdown in a ring that fills the available space. */
-export function TimerClock({ plan }: { plan: TimerPlan }): ReactElement | null {
-  const state = useTimer((status) => status.state);
-  const [size, setSize] = useState(0);
-  if (!state) return null;
-  const { phase, phaseRemainingSec, isPaused } = state;
-  const color = getPhaseColor(state);
-  const clockText = formatClock(phaseRemainingSec);
+export function TimerClock(): ReactElement {
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height))}
-    >
-      {size > 0 && (
-        <ProgressRing
-          size={size}
-          strokeWidth={size * STROKE_RATIO}
-          color={color}
-          fraction={(phaseRemainingSec * 1000) / (phase.endMs - phase.startMs)}
-        >
-          <AppText aria-live="polite" variant="phase" color={color}>
-            {getPhaseTitle(phase, plan)}
-          </AppText>
-          <AppText
-            role="timer"
-            allowFontScaling={false}
-            color={isPaused ? 'muted' : 'text'}
-            style={getMetricStyle((size * CLOCK_WIDTH_RATIO) / clockText.length)}
-          >
-            {clockText}
-          </AppText>
-          <AppText color="muted">
-            {isPaused ? getText('common.paused') : getNextPhaseText(phase, plan)}
-          </AppText>
-        </ProgressRing>
-      )}
-    </View>
+    <MeasuredArea>
+      {({ width, height }) => <SizedClock size={Math.min(width, height)} />}
+    </MeasuredArea>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
+function SizedClock({ size }: { size: number }): ReactElement {
+  const { color } = useTimer(selectPhaseStyle);
+  const title = usePhaseText(getPhaseTitle);
+  const nextText = usePhaseText(getNextPhaseText);
+  const isPaused = useIsTimerPaused();
+  const width = size * CONTENT_RATIO;
+  return (
+    <PhaseRing size={size}>
+      <Stack gap="sm" style={{ width }}>
+        <AppText aria-live="polite" variant="phase" color={color} isCentered numberOfLines={2}>
+          {title}
+        </AppText>
+        <ClockDigits width={width} maxHeight={size} />
+        <AppText color="muted" isCentered numberOfLines={1}>
+          {isPaused ? getText('common.paused') : nextText}
+        </AppText>
+      </Stack>
+    </PhaseRing>
+  );
+}
+
+function PhaseRing({ size, children }: { size: number; children: ReactNode }): ReactElement {
+  const { color } = useTimer(selectPhaseStyle);
+  const fraction = useTimer(({ state }) =>
+    state ? (state.phaseRemainingSec * 1000) / (state.phase.endMs - state.phase.startMs) : 0,
+  );
+  return (
+    <ProgressRing size={size} strokeWidth={size * STROKE_RATIO} color={color} fraction={fraction}>
+      {children}
+    </ProgressRing>
+  );
+}

@@ -5,26 +5,42 @@ import Square from 'lucide-react-native/icons/square';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { Row } from '@/components/ui/layout/Stack';
 import { SIZE } from '@/constants/layout';
 import { useUserRuntime } from '@/hooks/runtime/useRuntime';
-import { useTimer } from '@/hooks/timer/useTimer';
+import { useIsTimerPaused, usePauseToggle, useTimer } from '@/hooks/timer/useTimer';
 import { useAction } from '@/hooks/ui/useAction';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { getText } from '@/i18n/getText';
 import { StopSheet } from './StopSheet';
 
 export function TimerControls(): ReactElement {
-  const { pauseTimer, resumeTimer, skipPhase } = useUserRuntime().timerStore.getState();
-  const isPaused = useTimer((status) => status.state?.isPaused ?? false);
+  const { pauseTimer, skipPhase, saveRun } = useUserRuntime().timerStore.getState();
+  const isPaused = useIsTimerPaused();
+  const hasSaveFailed = useTimer((status) => status.hasSaveFailed);
   const showToast = useShowToast();
   const [isStopping, setIsStopping] = useState(false);
-  const pauseToggle = useAction(isPaused ? resumeTimer : pauseTimer);
+  const pauseToggle = usePauseToggle();
+  const save = useAction(saveRun);
   const skip = useAction(skipPhase);
   const stop = useAction(() => {
     setIsStopping(true);
     return pauseTimer();
   });
+  if (hasSaveFailed) {
+    return (
+      <>
+        <Notice tone="danger" message={getText('timer.running.saveFailed')} />
+        <Button
+          variant="contrast"
+          size="glove"
+          label={getText('common.retry')}
+          onPress={save.run}
+        />
+      </>
+    );
+  }
   return (
     <Row>
       <IconButton

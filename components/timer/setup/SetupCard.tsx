@@ -1,5 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import { MicrophoneButton } from '@/components/speech/MicrophoneButton';
 import { SpeechStatus } from '@/components/speech/SpeechStatus';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -7,14 +6,13 @@ import { Card } from '@/components/ui/layout/Card';
 import { Row, Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
 import { useSpeechInput } from '@/hooks/speech/useSpeechInput';
-import { useTheme } from '@/hooks/ui/useTheme';
 import { formatRounds } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { formatClock } from '@/lib/domain/common/duration';
 import { getRoundsDurationSec } from '@/lib/domain/session/session';
 import { parseRoundSetup } from '@/lib/domain/timer/parseRoundSetup';
 import { buildRounds, type RoundSetup } from '@/lib/domain/timer/roundSetup';
-import type { Round } from '@/types/records';
+import { RoundDiagram } from './RoundDiagram';
 
 const CONTEXTUAL_STRINGS = [
   'six threes',
@@ -86,25 +84,3 @@ export function SetupCard({
     </Card>
   );
 }
-
-function RoundDiagram({ rounds }: { rounds: Round[] }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden style={styles.diagram}>
-      {rounds.map(({ index, workSec, restSec }) => (
-        <Fragment key={index}>
-          <View style={[styles.work, { flex: workSec, backgroundColor: colors.green }]} />
-          {restSec > 0 && (
-            <View style={[styles.rest, { flex: restSec, backgroundColor: colors.red }]} />
-          )}
-        </Fragment>
-      ))}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  diagram: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  work: { height: 28, borderRadius: 6 },
-  rest: { height: 12, borderRadius: 6 },
-});

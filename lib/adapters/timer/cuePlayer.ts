@@ -72,7 +72,7 @@ export function createCuePlayer(): CuePlayer {
     },
     async playCue(cue) {
       cueEndMs = Date.now() + MAX_CUE_DURATION_MS;
-      await audioModeUpdate;
+      await (heartbeatSubscription ? audioModeUpdate : updateAudioMode());
       await playerByCue[cue].seekTo(0);
       playerByCue[cue].play();
     },

@@ -51,7 +51,7 @@ export function renderLiveActivity(
         ]}
       />
     ) : (
-      <Image systemName={props.clock ? 'timer' : 'pause.fill'} size={size} />
+      <Image systemName="timer" size={size} />
     );
   const icon = <Image systemName="figure.boxing" color={props.tintColor} />;
   const heading = (

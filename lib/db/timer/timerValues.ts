@@ -13,6 +13,18 @@ export const TIMER_SETTINGS: LocalKey<TimerSettings> = {
   defaultValue: { ...DEFAULT_ROUND_SETUP, type: 'bag', preparationSec: 10 },
 };
 
+export interface SoundSettings {
+  areBellsOn: boolean;
+  isWarningOn: boolean;
+  /** Lowers other apps' audio for the whole session. */
+  isDucking: boolean;
+}
+
+export const SOUND_SETTINGS: LocalKey<SoundSettings> = {
+  name: 'soundSettings',
+  defaultValue: { areBellsOn: true, isWarningOn: true, isDucking: false },
+};
+
 export const ACTIVE_TIMER_RUN: LocalKey<TimerRun | null> = {
   name: 'activeTimerRun',
   defaultValue: null,

@@ -1,4 +1,5 @@
 import type { Round, Session } from '@/types/records';
+import { sumBy } from '../common/numbers';
 import { type BpmSeries, type SeriesRange, summarizeSeries } from './series';
 
 export const RECOVERY_SEC = 60;
@@ -36,6 +37,20 @@ export function addHeartRate(
     };
   });
   return { ...session, ...summarizeSeries(series), maxHr, rounds };
+}
+
+/** Returns null when no round has a recovery. */
+export function getAverageRecoveryBpm(rounds: readonly Round[]): number | null {
+  const recoveries = rounds.flatMap(({ recoveryBpm }) => recoveryBpm ?? []);
+  return recoveries.length === 0
+    ? null
+    : Math.round(sumBy(recoveries, (bpm) => bpm) / recoveries.length);
+}
+
+/** Returns the round of another session at the same index, unless it is a different station. */
+export function findComparableRound(otherRounds: readonly Round[], round: Round): Round | null {
+  const other = otherRounds[round.index];
+  return other && (other.stationName ?? null) === (round.stationName ?? null) ? other : null;
 }
 
 function getRecoveryBpm(series: BpmSeries, bellSec: number): number | null {

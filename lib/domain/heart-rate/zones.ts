@@ -5,7 +5,7 @@ export const ZONES = [1, 2, 3, 4, 5] as const;
 export type Zone = (typeof ZONES)[number];
 
 /** Inclusive lower bounds, as a percentage of the maximum heart rate. */
-export const MIN_PERCENT_BY_ZONE: Record<Zone, number> = { 1: 0, 2: 60, 3: 70, 4: 80, 5: 90 };
+const MIN_PERCENT_BY_ZONE: Record<Zone, number> = { 1: 0, 2: 60, 3: 70, 4: 80, 5: 90 };
 
 /** Rounds down, so that the percentage shown is always inside the zone shown. */
 export function getPercentOfMax(bpm: number, maxHr: number): number {

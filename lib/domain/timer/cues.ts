@@ -4,10 +4,10 @@ import { type PhaseKind, type TimerState, WARNING_MS } from './timerState';
 /** A later cue would mislead the fighter, so it is not played. */
 export const MAX_CUE_DELAY_MS = 2000;
 
-/** No file in assets/sounds that is a cue is longer. */
+/** An upper bound for the sound file of any cue. */
 export const MAX_CUE_DURATION_MS = 4000;
 
-export const CUE_BY_PHASE: Record<PhaseKind, Cue | null> = {
+const CUE_BY_PHASE: Record<PhaseKind, Cue | null> = {
   preparation: null,
   work: 'round_start',
   rest: 'round_end',

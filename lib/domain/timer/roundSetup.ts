@@ -21,7 +21,7 @@ export const ROUND_PRESETS = [
   { id: 'titleFight', setup: { roundCount: 12, workSec: 180, restSec: 60 } },
 ] as const;
 
-const SETUP_FIELDS = ['roundCount', 'workSec', 'restSec'] as const;
+export const SETUP_FIELDS = ['roundCount', 'workSec', 'restSec'] as const;
 
 export function isValidRoundSetup(setup: RoundSetup): boolean {
   return SETUP_FIELDS.every(

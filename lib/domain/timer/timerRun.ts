@@ -4,7 +4,11 @@ import { sumBy } from '../common/numbers';
 
 export interface TimerPlan {
   type: SessionType;
+  /** The name of the template that the plan came from. */
+  name?: string;
   rounds: Round[];
+  /** The rounds per lap of a circuit. */
+  stationCount?: number;
   preparationSec: number;
   templateId: string | null;
 }

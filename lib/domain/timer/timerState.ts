@@ -68,12 +68,13 @@ export function getTimerState(
   };
 }
 
-/** Ends the current phase at `nowMs`. */
+/** Ends the current phase at its last whole second, so that heart-rate samples stay aligned with the saved rounds. */
 export function skipPhase(run: TimerRun, nowMs: number): TimerRun {
   const { phase, elapsedMs } = getTimerState(run, nowMs);
+  const durationMs = Math.floor((elapsedMs - phase.startMs) / 1000) * 1000;
   return {
     ...run,
-    skippedDurationsMs: { ...run.skippedDurationsMs, [phase.index]: elapsedMs - phase.startMs },
+    skippedDurationsMs: { ...run.skippedDurationsMs, [phase.index]: durationMs },
   };
 }
 

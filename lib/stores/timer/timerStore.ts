@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { deleteSamples } from '@/lib/db/heart-rate/samples';
 import { readLocalValue, writeLocalValue } from '@/lib/db/localValues';
-import { createChange, writeChanges } from '@/lib/db/records';
 import { ACTIVE_TIMER_RUN } from '@/lib/db/timer/timerValues';
 import { getDueCue } from '@/lib/domain/timer/cues';
+import { listPauseOffsetsSec } from '@/lib/domain/timer/sampleOffsets';
 import {
   createTimerRun,
   getElapsedMs,
@@ -21,6 +22,8 @@ import {
   type TimerState,
 } from '@/lib/domain/timer/timerState';
 import { logError } from '@/lib/logError';
+import type { Cue } from '@/types/services/timer';
+import type { HeartRateRecorder } from '../heart-rate/heartRateRecorder';
 import type { UserContext } from '../userContext';
 import { createTicker } from './ticker';
 
@@ -46,12 +49,11 @@ export interface TimerStatus {
 }
 
 /** Restores a stored run, and saves it at once if its final bell has passed. */
-export async function createTimerStore({
-  database,
-  services,
-  activityStore,
-  addCleanup,
-}: UserContext): Promise<StoreApi<TimerStatus>> {
+export async function createTimerStore(
+  { database, services, activityStore, addCleanup }: UserContext,
+  recorder: HeartRateRecorder,
+  playCue: (cue: Cue) => void,
+): Promise<StoreApi<TimerStatus>> {
   const { clock, cuePlayer } = services;
   const setTicking = createTicker(cuePlayer, processTick);
   let schedule: Phase[] = [];
@@ -102,7 +104,7 @@ export async function createTimerStore({
       return;
     store.setState({ state });
     const cue = getDueCue(previous, state, getElapsedMs(run, nowMs));
-    if (cue) cuePlayer.playCue(cue).catch(logError);
+    if (cue) playCue(cue);
     if (state.isFinished) endRun(true).catch(logError);
   }
 
@@ -112,7 +114,9 @@ export async function createTimerStore({
     const session = shouldSave ? buildTimerSession(run, clock.now()) : null;
     try {
       await database.write(async (db) => {
-        if (session) await writeChanges(db, [createChange('session', session)], clock.now());
+        if (session)
+          await recorder.writeSession(db, session, { pauseOffsetsSec: listPauseOffsetsSec(run) });
+        else await deleteSamples(db, run.sessionId);
         await writeLocalValue(db, ACTIVE_TIMER_RUN, null);
       });
       store.setState({

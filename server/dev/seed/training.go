@@ -11,6 +11,8 @@ import (
 const (
 	roundWorkSec = 180
 	roundRestSec = 60
+	// Paid logins have a strap recording for this many recent days.
+	strapHistoryDays = 42
 )
 
 type plannedSession struct {
@@ -36,6 +38,9 @@ var (
 )
 
 func (h *history) addTraining() {
+	if h.product != "" && h.historyDays > 0 {
+		h.addTemplates()
+	}
 	for daysAgo := h.historyDays - 1; daysAgo >= h.inactiveDays; daysAgo-- {
 		startAt := h.getLocalTime(daysAgo, 18, h.random.IntN(40))
 		isSkipped := daysAgo > h.inactiveDays+3 && h.random.IntN(8) == 0
@@ -46,6 +51,7 @@ func (h *history) addTraining() {
 }
 
 func (h *history) addSession(plan plannedSession, startAt time.Time) {
+	sessionID := uuid.NewString()
 	session := fields{
 		"type": plan.sessionType, "startAt": startAt, "localDate": formatDate(startAt),
 		"durationSec": plan.durationMin * 60, "rpe": plan.rpe - 1 + h.random.IntN(3),
@@ -54,13 +60,17 @@ func (h *history) addSession(plan plannedSession, startAt time.Time) {
 	if plan.roundCount > 0 {
 		roundCount := plan.roundCount - 1 + h.random.IntN(3)
 		session["source"] = "timer"
-		session["rounds"] = buildRounds(roundCount)
+		rounds := buildRounds(roundCount)
+		session["rounds"] = rounds
 		session["durationSec"] = roundCount*(roundWorkSec+roundRestSec) - roundRestSec
+		if h.product != "" && startAt.After(h.now.AddDate(0, 0, -strapHistoryDays)) {
+			h.addRoundHeartRate(sessionID, session, rounds, plan.rpe)
+		}
 	}
 	if plan.sessionType == sparring.sessionType {
 		session["sparringPartner"] = pickRandom(h.random, sparringPartners)
 	}
-	h.addRecord(record.Session, uuid.NewString(), session)
+	h.addRecord(record.Session, sessionID, session)
 }
 
 func buildRounds(roundCount int) []fields {

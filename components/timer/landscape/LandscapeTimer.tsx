@@ -1,0 +1,67 @@
+import { StatusBar } from 'expo-status-bar';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { Row, Stack } from '@/components/ui/layout/Stack';
+import { SIZE, SPACING } from '@/constants/layout';
+import { useIsTimerPaused, usePauseToggle, useTimer } from '@/hooks/timer/useTimer';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { getText } from '@/i18n/getText';
+import type { TimerPlan } from '@/lib/domain/timer/timerRun';
+import { selectPhaseStyle } from '../phaseStyle';
+import { TimerControls } from '../running/TimerControls';
+import { LandscapeDisplay } from './LandscapeDisplay';
+
+/** A tap anywhere pauses, and the controls show only while paused. */
+export function LandscapeTimer({
+  plan,
+  onExit,
+}: {
+  plan: TimerPlan;
+  onExit: () => void;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { backgroundColor } = useTimer(selectPhaseStyle);
+  const hasSaveFailed = useTimer((status) => status.hasSaveFailed);
+  const isPaused = useIsTimerPaused();
+  const pauseToggle = usePauseToggle();
+  const ControlGroup = width > height ? Row : Stack;
+  return (
+    <SafeAreaView
+      style={[styles.fill, { backgroundColor: isPaused ? colors.background : backgroundColor }]}
+    >
+      <StatusBar hidden />
+      <Touchable
+        aria-label={getText(isPaused ? 'timer.running.tapToResume' : 'timer.running.tapToPause')}
+        style={StyleSheet.absoluteFill}
+        onPress={pauseToggle.run}
+      />
+      <View style={[styles.fill, styles.display]}>
+        <LandscapeDisplay plan={plan} />
+      </View>
+      {(isPaused || hasSaveFailed) && (
+        <ControlGroup style={styles.controls}>
+          <IconButton
+            icon={Minimize2}
+            size={SIZE.gloveTarget}
+            label={getText('timer.running.exitFullScreen')}
+            onPress={onExit}
+          />
+          <Stack isFlexible={width > height}>
+            <TimerControls />
+          </Stack>
+        </ControlGroup>
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  display: { pointerEvents: 'none', paddingHorizontal: SPACING.xxxl, paddingVertical: SPACING.xl },
+  controls: { paddingHorizontal: SPACING.xxxl, paddingBottom: SPACING.lg },
+});
