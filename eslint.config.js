@@ -33,6 +33,44 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', '@expo-google-fonts/i
   }),
 );
 
+// The browser preview and Node have these, so no test would fail where a phone does.
+const HERMES_MESSAGE = 'Not guaranteed by Hermes.';
+const NON_HERMES_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'EventSource',
+  'Iterator',
+  'localStorage',
+  'Temporal',
+  'window',
+];
+const NON_HERMES_PROPERTIES = [
+  ...[
+    'toSorted',
+    'toReversed',
+    'toSpliced',
+    'isWellFormed',
+    'toWellFormed',
+    'symmetricDifference',
+    'difference',
+    'isSubsetOf',
+  ].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+];
+
 const zones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
   { target: PRODUCT_DIRECTORIES, from: 'lib/adapters' },
@@ -80,6 +118,19 @@ module.exports = defineConfig([
             { group: DEVICE_LIBRARIES, message: 'Only lib/adapters imports a device library.' },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: [...PRODUCT_DIRECTORIES, 'lib'].map((directory) => `${directory}/**/*.{ts,tsx}`),
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NON_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NON_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
     },
   },
