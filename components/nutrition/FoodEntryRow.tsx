@@ -1,5 +1,40 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { Metric } from '@/components/ui/text/Metric';
+import { NUTRITION_STYLES } from '@/constants/nutrition';
+import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
+import { formatInteger, formatTime, joinDetails } from '@/i18n/format';
+import { getText } from '@/i18n/getText';
 import type { FoodEntry } from '@/types/records';
+import { formatFoodQuantity } from './nutritionText';
 
-export function FoodEntryRow(_props: { entry: FoodEntry }): null {
-  return null;
+export function FoodEntryRow({
+  entry,
+  hidesIcon,
+}: {
+  entry: FoodEntry;
+  hidesIcon?: boolean;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const quantityText = formatFoodQuantity(entry);
+  return (
+    <ListRow
+      {...(hidesIcon ? {} : NUTRITION_STYLES.food)}
+      title={entry.name}
+      subtitle={joinDetails(
+        formatTime(entry.consumedAt),
+        entry.portionOfId ? getText('nutrition.entry.portion') : quantityText,
+      )}
+      trailing={
+        <Metric
+          variant="metricSmall"
+          value={formatInteger(entry.kcal)}
+          unit={getText('nutrition.units.kcal')}
+        />
+      }
+      onPress={() =>
+        navigation.navigate(quantityText ? 'FoodAmount' : 'ManualFood', { entryId: entry.id })
+      }
+    />
+  );
 }

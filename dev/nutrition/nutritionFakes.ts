@@ -1,8 +1,13 @@
 import type { NutritionServices } from '@/types/services/nutrition';
 import type { CoreFakes } from '../core/coreFakes';
+import { createFakeCamera, type FakeCamera } from './camera.fake';
+import { createFakeFoodSource, type FakeFoodSource } from './foodSource.fake';
 
-export type NutritionFakes = NutritionServices;
+export interface NutritionFakes extends NutritionServices {
+  camera: FakeCamera;
+  foodSource: FakeFoodSource;
+}
 
 export function createNutritionFakes(_core: CoreFakes): NutritionFakes {
-  return {};
+  return { camera: createFakeCamera(), foodSource: createFakeFoodSource() };
 }

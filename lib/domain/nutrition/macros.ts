@@ -10,6 +10,8 @@ export interface Macros {
 export const MACRO_NAMES = ['proteinG', 'carbG', 'fatG'] as const;
 export type MacroName = (typeof MACRO_NAMES)[number];
 
+export const ZERO_MACROS: Macros = { kcal: 0, proteinG: 0, carbG: 0, fatG: 0 };
+
 export const KCAL_PER_GRAM: Record<MacroName, number> = { proteinG: 4, carbG: 4, fatG: 9 };
 
 export function mapMacros<T>(getValue: (field: keyof Macros) => T): Record<keyof Macros, T> {

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { NameField, ServingWeightField, TimeField } from '@/components/nutrition/forms/FoodFields';
+import { MacroFields } from '@/components/nutrition/forms/MacroFields';
+import {
+  createManualFoodSchema,
+  type ManualFoodSubject,
+  toManualFoodInput,
+} from '@/components/nutrition/forms/manualFoodSchema';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Card } from '@/components/ui/layout/Card';
+import { ListCard } from '@/components/ui/layout/ListCard';
+import { FormScreen } from '@/components/ui/screens/FormScreen';
+import { RecordLoader } from '@/components/ui/screens/RecordLoader';
+import { NUTRITION_STYLES } from '@/constants/nutrition';
+import { useDeletion } from '@/hooks/nutrition/useDeletion';
+import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
+import { useServices } from '@/hooks/runtime/useRuntime';
+import { getText } from '@/i18n/getText';
+import type { ScreenProps } from '@/types/navigation/root';
+
+export function ManualFoodScreen({ route: { params } }: ScreenProps<'ManualFood'>): ReactElement {
+  if ('draft' in params)
+    return <ManualFoodForm entry={params.draft} barcode={params.barcode} isNew />;
+  return (
+    <RecordLoader type="food_entry" id={params.entryId}>
+      {(entry) => <ManualFoodForm entry={entry} />}
+    </RecordLoader>
+  );
+}
+
+function ManualFoodForm(subject: ManualFoodSubject): ReactElement {
+  const { entry, barcode, isNew } = subject;
+  const { clock } = useServices();
+  const saveAndClose = useSaveAndClose();
+  const deletion = useDeletion('food_entry', entry);
+  const form = useForm({
+    resolver: zodResolver(createManualFoodSchema(subject, clock)),
+    defaultValues: toManualFoodInput(subject),
+  });
+  const savesFood = useWatch({ control: form.control, name: 'savesFood' });
+  const isScanReview = isNew && entry.source === 'scan';
+  const newTitle = getText(isScanReview ? 'nutrition.scan.reviewTitle' : 'nutrition.search.manual');
+
+  function setSavesFood(value: boolean): void {
+    form.setValue('savesFood', value, { shouldDirty: true });
+    form.resetField('servingG');
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={isNew ? newTitle : getText('nutrition.entry.editTitle')}
+      subtitle={barcode && getText('nutrition.barcode.number', { barcode })}
+      submitLabel={isNew ? getText('nutrition.entry.submit') : undefined}
+      deletion={isNew ? undefined : deletion}
+      onSubmit={({ name, changes }) =>
+        saveAndClose(
+          changes,
+          getText(isNew ? 'nutrition.entry.logged' : 'nutrition.entry.updated', { name }),
+        )
+      }
+    >
+      {isScanReview && (
+        <Notice
+          icon={NUTRITION_STYLES.scan.icon}
+          message={getText('nutrition.scan.reviewNotice')}
+        />
+      )}
+      {barcode !== undefined && (
+        <Notice
+          icon={NUTRITION_STYLES.barcode.icon}
+          title={getText('nutrition.barcode.unknownTitle')}
+          message={getText('nutrition.barcode.unknownMessage')}
+        />
+      )}
+      <Card>
+        <NameField />
+        <MacroFields />
+      </Card>
+      {barcode === undefined && entry.foodId === null && entry.portionOfId === null && (
+        <ListCard>
+          <SwitchRow
+            {...NUTRITION_STYLES.customFood}
+            title={getText('nutrition.customFoods.save')}
+            subtitle={getText('nutrition.customFoods.saveHint')}
+            value={savesFood}
+            onChange={setSavesFood}
+          />
+        </ListCard>
+      )}
+      <Card>
+        {savesFood && <ServingWeightField />}
+        <TimeField />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { SPACING } from '@/constants/layout';
+import { joinDetails } from '@/i18n/format';
+import { getText } from '@/i18n/getText';
+import { type MeasuredFood, measureFood } from '@/lib/domain/nutrition/food';
+import type { FoodSuggestion } from '@/lib/domain/nutrition/suggestions';
+import { formatFoodQuantity, formatKcal } from '../nutritionText';
+
+interface SuggestionRowProps {
+  suggestion: FoodSuggestion;
+  onPress: () => void;
+  /** Adds a button that logs the suggested quantity. */
+  onLog?: (measured: MeasuredFood) => void;
+  /** The day's entries of this food. It confirms a tap while the keyboard covers the toast. */
+  entryCount?: number;
+}
+
+export function SuggestionRow({
+  suggestion: { food, quantity },
+  onPress,
+  onLog,
+  entryCount,
+}: SuggestionRowProps): ReactElement {
+  const measured = measureFood(food, quantity);
+  return (
+    <ListRow
+      title={food.name}
+      subtitle={joinDetails(formatKcal(measured.kcal), formatFoodQuantity(measured))}
+      action={
+        onLog && (
+          <View style={styles.action}>
+            <IconButton
+              icon={Plus}
+              variant={entryCount ? 'primary' : 'secondary'}
+              badgeCount={entryCount}
+              label={getText('nutrition.search.log', { name: food.name })}
+              onPress={() => onLog(measured)}
+            />
+          </View>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // RowList clips its rows, and the badge overhangs the button.
+  action: { paddingRight: SPACING.xs },
+});

@@ -1,0 +1,90 @@
+import MiniSearch, { type SearchResult } from 'minisearch';
+import type { Food } from './food';
+import { listSearchTerms, listTranspositions } from './searchTerms';
+
+const MIN_TYPO_TERM_LENGTH = 4;
+
+// Ranking costs, in units of one word of a name that the query does not mention.
+const MODIFIER_COST = 0.5;
+const PREFIX_COST = 1.5;
+const PRODUCT_COST = 2;
+
+export interface FoodIndex {
+  /** Finds foods that have every word of `query` as a word or a prefix, best first. */
+  findMatches(query: string): Food[];
+  /** Allows one typo per word. Failing that, finds foods whose whole name is within `query`. */
+  findSimilar(query: string): Food[];
+}
+
+export function createFoodIndex(foods: readonly Food[]): FoodIndex {
+  const namesByFood = foods.map((food) => [food.name, ...food.aliases].map(listSearchTerms));
+  const index = new MiniSearch({ fields: ['text'], searchOptions: { combineWith: 'AND' } });
+  index.addAll(namesByFood.map((names, id) => ({ id, text: names.flat().join(' ') })));
+
+  const getNames = (result: SearchResult): string[][] => namesByFood[result.id] ?? [];
+
+  /** Equal costs keep the order of `foods`. */
+  function rankResults(results: SearchResult[], queryTerms: string[]): Food[] {
+    return results
+      .map((result) => {
+        const nameCosts = getNames(result).map((name) =>
+          calculateNameCost(name, result, queryTerms),
+        );
+        const prefixCount = queryTerms.filter((term) => !result.terms.includes(term)).length;
+        const productCost = foods[result.id]?.barcode ? PRODUCT_COST : 0;
+        return {
+          id: result.id,
+          cost: Math.min(...nameCosts) + prefixCount * PREFIX_COST + productCost,
+        };
+      })
+      .sort((first, second) => first.cost - second.cost || first.id - second.id)
+      .flatMap(({ id }) => foods[id] ?? []);
+  }
+
+  // MiniSearch counts a transposition as two edits, so each one is also searched as a term.
+  function searchWithTypos(queryTerms: string[]): SearchResult[] {
+    return index.search({
+      combineWith: 'AND',
+      queries: queryTerms.map((term) =>
+        term.length < MIN_TYPO_TERM_LENGTH
+          ? { queries: [term], prefix: true }
+          : {
+              combineWith: 'OR',
+              queries: [{ queries: [term], prefix: true, fuzzy: 1 }, ...listTranspositions(term)],
+            },
+      ),
+    });
+  }
+
+  function searchContainedNames(queryTerms: string[]): SearchResult[] {
+    return index
+      .search(queryTerms.join(' '), { combineWith: 'OR' })
+      .filter((result) =>
+        getNames(result).some((name) => name.every((term) => queryTerms.includes(term))),
+      );
+  }
+
+  return {
+    findMatches(query) {
+      const queryTerms = listSearchTerms(query);
+      return rankResults(index.search(queryTerms.join(' '), { prefix: true }), queryTerms);
+    },
+    findSimilar(query) {
+      const queryTerms = listSearchTerms(query);
+      const results = searchWithTypos(queryTerms);
+      return rankResults(
+        results.length > 0 ? results : searchContainedNames(queryTerms),
+        queryTerms,
+      );
+    },
+  };
+}
+
+/** Counts the words that only one of `name` and the query has. */
+function calculateNameCost(name: string[], result: SearchResult, queryTerms: string[]): number {
+  const matchedTerms = name.filter((term) => result.terms.includes(term));
+  const sharedCount = Math.min(matchedTerms.length, queryTerms.length);
+  // The last word says what a food is: "brown rice" is rice, and "rice milk" is not.
+  const modifierCost = matchedTerms.at(-1) === name.at(-1) ? 0 : MODIFIER_COST;
+  return name.length + queryTerms.length - 2 * sharedCount + modifierCost;
+}
