@@ -11,6 +11,9 @@ const MaxPhotoBytes = 5 << 20
 // DailyScanLimits holds the meal scans that each tier gets per local day.
 var DailyScanLimits = map[Tier]int{TierFree: 3, TierPro: 6, TierUndisputed: 15}
 
+// ScanAttemptsPerUser bounds the scanner's work, because failed and retried scans use no quota.
+var ScanAttemptsPerUser = RateLimit{Scope: "scan_attempts_per_user", MaxEvents: 40, Window: time.Hour}
+
 // Meal scan failures.
 var (
 	ErrScanUnavailable   = NewError(KindUnavailable, "scan_unavailable", "no meal scanner is available")

@@ -14,6 +14,9 @@ import (
 	"roundbook/server/internal/store"
 )
 
+// scannerTimeout is shorter than the app's timeout, so that the app receives the failure.
+const scannerTimeout = 30 * time.Second
+
 type scanUsageResponse struct {
 	ScanCount   int       `json:"scanCount"`
 	ScanLimit   int       `json:"scanLimit"`
@@ -41,6 +44,9 @@ func (a *API) scanMeal(w http.ResponseWriter, r *http.Request, session domain.Au
 	if err != nil {
 		return err
 	}
+	if err := a.Store.ConsumeRateLimit(r.Context(), domain.ScanAttemptsPerUser, session.UserID); err != nil {
+		return err
+	}
 	usage, err := a.readScanUsage(r.Context(), session.UserID, upload.location)
 	if err != nil {
 		return err
@@ -66,12 +72,18 @@ func (a *API) scanWithinQuota(ctx context.Context, photo []byte, request store.S
 	if err != nil {
 		return domain.ScannedMeal{}, err
 	}
-	meal, err := a.MealScanner.ScanMeal(ctx, photo)
+	scannerCtx, cancel := context.WithTimeout(ctx, scannerTimeout)
+	defer cancel()
+	meal, err := a.MealScanner.ScanMeal(scannerCtx, photo)
 	if err != nil && !errors.Is(err, domain.ErrMealNotRecognized) {
 		err = errors.Join(domain.ErrScanUnavailable, err)
 	}
 	if err != nil && isNew {
 		err = errors.Join(err, a.Store.ReleaseScan(context.WithoutCancel(ctx), request))
+	}
+	if err == nil && !isNew {
+		// The first attempt may have failed and released its reservation during this retry.
+		_, err = a.Store.ReserveScan(ctx, request)
 	}
 	return meal, err
 }

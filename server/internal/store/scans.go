@@ -45,13 +45,19 @@ func (s *Store) ReserveScan(ctx context.Context, request ScanRequest) (isNew boo
 		if _, err := lockUser(ctx, tx, request.UserID); err != nil {
 			return err
 		}
-		err := tx.GetContext(ctx, &isNew, `
-			SELECT COUNT(*) = 0 FROM scan_reservations WHERE user_id = ? AND request_hash = ?`, request.UserID, request.RequestHash)
-		if err != nil || !isNew {
-			return err
-		}
 		usage, err := s.getScanUsage(ctx, tx, request.UserID, request.Location)
 		if err != nil {
+			return err
+		}
+		// The previous day's rows stay, so that a retry across midnight counts once.
+		_, err = tx.ExecContext(ctx, `DELETE FROM scan_reservations WHERE user_id = ? AND quota_date < ?`,
+			request.UserID, usage.QuotaDate.AddDate(0, 0, -1))
+		if err != nil {
+			return err
+		}
+		err = tx.GetContext(ctx, &isNew, `
+			SELECT COUNT(*) = 0 FROM scan_reservations WHERE user_id = ? AND request_hash = ?`, request.UserID, request.RequestHash)
+		if err != nil || !isNew {
 			return err
 		}
 		if usage.ScanCount >= request.ScanLimit {
