@@ -6,7 +6,7 @@ import {
   TextControl,
   ToggleControl,
 } from '../panel/controls';
-import { PHOTO_CONTENTS } from './camera.fake';
+import { PHOTO_CONTENTS } from './photo.fake';
 import { FOOD_TABLES } from './foodSource.fake';
 
 export function NutritionPanel({ fakes: { camera, foodSource } }: PanelProps): ReactElement {

@@ -1,41 +1,20 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Camera, Photo, ViewfinderProps } from '@/types/services/nutrition';
+import type { Camera, ViewfinderProps } from '@/types/services/nutrition';
+import { createFakePhoto, type PhotoContent } from './photo.fake';
 import { SCENE_URIS } from './scenes';
-
-const JPEG_SIGNATURE = new Uint8Array([0xff, 0xd8, 0xff]);
-const OVERSIZED_BYTE_COUNT = 5 * 1024 * 1024;
-
-/** "no-meal" and "scanner-outage" are the markers of the server's fake scanner. */
-export const PHOTO_CONTENTS = [
-  'meal',
-  'no-meal',
-  'scanner-outage',
-  'not-an-image',
-  'oversized',
-] as const;
 
 interface CameraControls {
   isPermitted: boolean;
   isBroken: boolean;
   barcode: string;
-  photoContent: (typeof PHOTO_CONTENTS)[number];
+  photoContent: PhotoContent;
 }
 
 export interface FakeCamera extends Camera {
   controls: StoreApi<CameraControls>;
   /** Shows `digits` to the open viewfinder. */
   showBarcode(digits: string): void;
-}
-
-export function createFakePhoto(content: CameraControls['photoContent']): Photo {
-  const header = content === 'not-an-image' ? '' : JPEG_SIGNATURE;
-  const body = content === 'oversized' ? new Uint8Array(OVERSIZED_BYTE_COUNT) : content;
-  return {
-    uri: content === 'meal' ? SCENE_URIS.plate : SCENE_URIS.packet,
-    file: new Blob([header, body], { type: 'image/jpeg' }),
-    deleteFile: () => undefined,
-  };
 }
 
 export function createFakeCamera(): FakeCamera {
