@@ -1,1 +1,5 @@
-export type RoadworkParamList = Record<never, never>;
+export type RoadworkParamList = {
+  ActiveRun: undefined;
+  /** Without `planId`, creates a plan. */
+  IntervalPlanForm: { planId?: string };
+};

@@ -13,9 +13,16 @@ export interface IntervalStep extends IntervalLength {
 
 export const REPEAT_COUNT_RANGE: Range = { min: 1, max: 50 };
 export const EASY_STEP_RANGE_SEC: Range = { min: 0, max: 3600 };
-export const LENGTH_RANGES: Record<IntervalLength['unit'], Range> = {
-  sec: { min: 10, max: 3600 },
-  m: { min: 50, max: 20_000 },
+export const LENGTH_UNITS = ['sec', 'm'] as const;
+
+/** The lengths that the builder offers. The increment grows with the length. */
+export const LENGTH_OPTIONS: Record<IntervalLength['unit'], number[]> = {
+  sec: [...listSequence(10, 55, 5), ...listSequence(60, 285, 15), ...listSequence(300, 3600, 60)],
+  m: [
+    ...listSequence(50, 350, 50),
+    ...listSequence(400, 1900, 100),
+    ...listSequence(2000, 20_000, 500),
+  ],
 };
 
 export const DEFAULT_INTERVAL_SETUP: IntervalSetup = {
@@ -43,4 +50,11 @@ export function listIntervalSteps({
   }
   steps.push({ kind: 'cool_down', repeatNumber: 0, unit: 'sec', amount: coolDownSec });
   return steps.filter(({ amount }) => amount > 0);
+}
+
+function listSequence(first: number, last: number, increment: number): number[] {
+  return Array.from(
+    { length: (last - first) / increment + 1 },
+    (_, index) => first + index * increment,
+  );
 }

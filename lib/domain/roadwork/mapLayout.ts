@@ -25,6 +25,15 @@ export function simplifyTrack(track: Track): Track {
   );
 }
 
+/** Returns `drawnTrack` itself until `track` is longer by one drawn edge, so a long route is redrawn less often. */
+export function updateDrawnTrack(drawnTrack: Track, track: Track): Track {
+  const drawnM = drawnTrack.at(-1)?.distanceM;
+  const isCurrent =
+    drawnM !== undefined &&
+    (track.at(-1)?.distanceM ?? 0) - drawnM <= drawnM / MAX_DRAWN_POINT_COUNT;
+  return isCurrent ? drawnTrack : simplifyTrack(track);
+}
+
 /** Centres `coordinates`, which must not be empty, with north up and one scale on both axes. */
 export function fitProjection(
   coordinates: readonly Coordinate[],

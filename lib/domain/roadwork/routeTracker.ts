@@ -1,4 +1,4 @@
-import { findChangePoint, isStationary } from './autoPause';
+import { findDeparturePoint, findStopPoint } from './autoPause';
 import { type Coordinate, getDistanceM, interpolateCoordinate } from './geometry';
 import {
   type FilteredSegment,
@@ -6,7 +6,7 @@ import {
   type RoadworkMode,
   type RoutePoint,
 } from './pointFilter';
-import type { TrackVertex } from './track';
+import { interpolateTrack, type TrackVertex } from './track';
 
 /** An edge is at least this long, or half the point's accuracy. Shorter edges would sum GPS jitter. */
 const MIN_EDGE_M = 3;
@@ -71,16 +71,24 @@ function extendMovement(tracker: RouteTracker, segment: TrackerSegment, point: R
   if (segment.hasProvisionalEnd) tracker.track.pop();
   segment.hasProvisionalEnd = false;
   const previous = tracker.track.at(-1);
+  const stopPoint = findStopPoint(points, point);
   if (!previous || points.length === 1) {
     appendVertex(tracker, point, 'moving');
-  } else if (isStationary(points, point)) {
-    appendVertex(tracker, findChangePoint(points, point, previous.offsetSec, 'stop'), 'moving');
+  } else if (stopPoint) {
+    if (stopPoint.offsetSec > previous.offsetSec) appendVertex(tracker, stopPoint, 'moving');
+    else clearMovingTimeAfter(tracker.track, stopPoint.offsetSec);
     segment.stop = { centroid: point, pointCount: 1 };
   } else {
     appendVertex(tracker, point, 'moving');
     segment.hasProvisionalEnd =
       getDistanceM(previous, point) < Math.max(MIN_EDGE_M, (point.accuracyM ?? 0) / 2);
   }
+}
+
+function clearMovingTimeAfter(track: TrackVertex[], stopSec: number): void {
+  const movingSec = interpolateTrack(track, 'offsetSec', stopSec)?.movingSec ?? 0;
+  const firstIndex = track.findLastIndex(({ offsetSec }) => offsetSec <= stopSec) + 1;
+  for (const vertex of track.slice(firstIndex)) vertex.movingSec = movingSec;
 }
 
 function isInsideStop({ centroid }: Stop, point: RoutePoint): boolean {
@@ -96,9 +104,9 @@ function extendStop(stop: Stop, point: RoutePoint): void {
 function leaveStop(tracker: RouteTracker, segment: TrackerSegment, point: RoutePoint): void {
   const { points } = segment;
   const stopStartSec = tracker.track.at(-1)?.offsetSec ?? 0;
-  appendVertex(tracker, findChangePoint(points, point, stopStartSec, 'start'), 'paused');
+  appendVertex(tracker, findDeparturePoint(points, point, stopStartSec), 'paused');
   appendVertex(tracker, point, 'moving');
-  segment.stop = isStationary(points, point) ? { centroid: point, pointCount: 1 } : null;
+  segment.stop = findStopPoint(points, point) ? { centroid: point, pointCount: 1 } : null;
 }
 
 /** Adds the edge to `point`. A paused edge has distance but no moving time. No edge joins two segments. */

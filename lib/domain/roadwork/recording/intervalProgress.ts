@@ -14,6 +14,7 @@ const CUE_BY_STEP_KIND: Record<IntervalStep['kind'], Cue | null> = {
 };
 
 export interface IntervalProgress {
+  repeatCount: number;
   stepIndex: number;
   step: IntervalStep;
   nextStep: IntervalStep | null;
@@ -38,6 +39,7 @@ export function getIntervalProgress(
       ? getActiveSec(recording, startSec, offsetSec)
       : getDistanceAtM(track, offsetSec) - getDistanceAtM(track, startSec);
   return {
+    repeatCount: recording.intervalSetup.repeatCount,
     stepIndex,
     step,
     nextStep: steps[stepIndex + 1] ?? null,

@@ -1,4 +1,5 @@
 import { sumBy } from '../../common/numbers';
+import { getAverageSpeedMps } from '../pace';
 import { MAX_ACCURACY_M } from '../pointFilter';
 import type { RouteTracker, TrackerSegment } from '../routeTracker';
 import { interpolateTrack, type Track } from '../track';
@@ -15,9 +16,11 @@ export type GpsSignal = 'searching' | 'weak' | 'fair' | 'strong';
 export interface LiveMetrics {
   state: 'recording' | 'auto_paused' | 'paused';
   signal: GpsSignal;
+  /** Whole seconds. */
   movingSec: number;
   /** Null until the first usable point. */
   distanceM: number | null;
+  averageSpeedMps: number | null;
   currentSpeedMps: number | null;
 }
 
@@ -31,24 +34,37 @@ export function getGpsSignal(fix: { accuracyM: number | null } | null): GpsSigna
 
 export function getLiveMetrics(
   recording: Recording,
-  { track, segments }: RouteTracker,
+  tracker: RouteTracker,
   offsetSec: number,
 ): LiveMetrics {
+  const { track, segments } = tracker;
+  const distanceM = track.at(-1)?.distanceM ?? null;
   const segment = segments[recording.spans.length - 1];
   const latest = segment?.points.at(-1);
   const hasSignal = latest !== undefined && offsetSec - latest.offsetSec <= SIGNAL_TIMEOUT_SEC;
   const unpausedState = hasSignal && segment?.stop ? 'auto_paused' : 'recording';
   const state = isRecordingPaused(recording) ? 'paused' : unpausedState;
-  const untrackedSec = sumBy([...recording.spans.entries()], ([index, span]) =>
-    getUntrackedSec(span, segments[index], offsetSec),
-  );
+  // The average is taken at the latest point, or it would rise and fall between points.
+  const measuredSec = getMovingSec(recording, tracker, hasSignal ? latest.offsetSec : offsetSec);
   return {
     state,
     signal: getGpsSignal(hasSignal ? latest : null),
-    movingSec: (track.at(-1)?.movingSec ?? 0) + untrackedSec,
-    distanceM: track.at(-1)?.distanceM ?? null,
+    movingSec: Math.floor(getMovingSec(recording, tracker, offsetSec)),
+    distanceM,
+    averageSpeedMps: getAverageSpeedMps(distanceM, measuredSec),
     currentSpeedMps: hasSignal && state === 'recording' ? getCurrentSpeedMps(track) : null,
   };
+}
+
+function getMovingSec(
+  { spans }: Recording,
+  { track, segments }: RouteTracker,
+  offsetSec: number,
+): number {
+  const untrackedSec = sumBy([...spans.entries()], ([index, span]) =>
+    getUntrackedSec(span, segments[index], offsetSec),
+  );
+  return (track.at(-1)?.movingSec ?? 0) + untrackedSec;
 }
 
 /** Returns the time in `span` before its first point and after its last. It counts as moving, because lost signal is not a stop. */

@@ -5,6 +5,9 @@ import { sumBy } from '../../common/numbers';
 import type { IntervalSetup } from '../intervalPlan';
 import type { RoadworkMode, RoutePoint } from '../pointFilter';
 
+/** A fix dated further ahead would make every later fix look out of order. */
+const MAX_CLOCK_SKEW_MS = 60_000;
+
 export interface RecordingSetup {
   mode: RoadworkMode;
   /** Records time only, as on a treadmill. */
@@ -26,6 +29,8 @@ export interface Recording extends RecordingSetup {
   spans: ActiveSpan[];
   /** The offset at which each completed interval step ended. */
   stepEndOffsetsSec: number[];
+  /** The current pause began when the app was killed. */
+  isInterrupted: boolean;
 }
 
 export function createRecording(
@@ -40,6 +45,7 @@ export function createRecording(
     localDate: toLocalDate(nowMs),
     spans: [{ startSec: 0, endSec: null }],
     stepEndOffsetsSec: [],
+    isInterrupted: false,
   };
 }
 
@@ -62,7 +68,13 @@ export function pauseRecording(recording: Recording, offsetSec: number): Recordi
 
 export function resumeRecording(recording: Recording, offsetSec: number): Recording {
   if (!isRecordingPaused(recording)) return recording;
-  return { ...recording, spans: [...recording.spans, { startSec: offsetSec, endSec: null }] };
+  // Spans stay in order when the clock was set back.
+  const startSec = Math.max(offsetSec, recording.spans.at(-1)?.endSec ?? 0);
+  return {
+    ...recording,
+    spans: [...recording.spans, { startSec, endSec: null }],
+    isInterrupted: false,
+  };
 }
 
 /** Returns the time between two offsets that is outside every manual pause. */
@@ -80,11 +92,17 @@ export function findSpanIndex({ spans }: Recording, offsetSec: number): number {
 }
 
 /** Rounds to about 0.1 m and 0.1 s, which bounds the size of a route record. */
-export function toRoutePoint(recording: Recording, fix: LocationFix): RoutePoint {
-  return {
-    lat: Number(fix.lat.toFixed(6)),
-    lon: Number(fix.lon.toFixed(6)),
-    offsetSec: Number(getOffsetSec(recording, fix.measuredAtMs).toFixed(1)),
-    accuracyM: fix.accuracyM === null ? null : Math.ceil(fix.accuracyM),
-  };
+export function toRoutePoints(
+  recording: Recording,
+  fixes: LocationFix[],
+  nowMs: number,
+): RoutePoint[] {
+  return fixes
+    .filter(({ measuredAtMs }) => measuredAtMs <= nowMs + MAX_CLOCK_SKEW_MS)
+    .map(({ lat, lon, measuredAtMs, accuracyM }) => ({
+      lat: Number(lat.toFixed(6)),
+      lon: Number(lon.toFixed(6)),
+      offsetSec: Number(getOffsetSec(recording, measuredAtMs).toFixed(1)),
+      accuracyM: accuracyM === null ? null : Math.ceil(accuracyM),
+    }));
 }
