@@ -177,6 +177,40 @@ paths:
         default: { $ref: '#/components/responses/Error' }
   /scans: { $ref: 'scans.yaml#/paths/~1scans' }
   /scans/usage: { $ref: 'scans.yaml#/paths/~1scans~1usage' }
+  /me/gym: { $ref: 'gym/overview.yaml#/paths/~1me~1gym' }
+  /me/events: { $ref: 'gym/overview.yaml#/paths/~1me~1events' }
+  /me/message-emails: { $ref: 'gym/overview.yaml#/paths/~1me~1message-emails' }
+  /gyms: { $ref: 'gym/gyms.yaml#/paths/~1gyms' }
+  /gyms/{gymId}: { $ref: 'gym/gyms.yaml#/paths/~1gyms~1{gymId}' }
+  /gyms/{gymId}/join-code: { $ref: 'gym/gyms.yaml#/paths/~1gyms~1{gymId}~1join-code' }
+  /gyms/{gymId}/owner: { $ref: 'gym/gyms.yaml#/paths/~1gyms~1{gymId}~1owner' }
+  /gyms/join: { $ref: 'gym/members.yaml#/paths/~1gyms~1join' }
+  /gyms/{gymId}/members/{userId}:
+    { $ref: 'gym/members.yaml#/paths/~1gyms~1{gymId}~1members~1{userId}' }
+  /gyms/{gymId}/specialists/{userId}/fighters:
+    { $ref: 'gym/members.yaml#/paths/~1gyms~1{gymId}~1specialists~1{userId}~1fighters' }
+  /gyms/{gymId}/invitations: { $ref: 'gym/members.yaml#/paths/~1gyms~1{gymId}~1invitations' }
+  /gyms/{gymId}/invitations/{invitationId}:
+    { $ref: 'gym/members.yaml#/paths/~1gyms~1{gymId}~1invitations~1{invitationId}' }
+  /invitations/accept: { $ref: 'gym/members.yaml#/paths/~1invitations~1accept' }
+  /invitations/open: { $ref: 'gym/members.yaml#/paths/~1invitations~1open' }
+  /gyms/{gymId}/squad: { $ref: 'gym/fighters.yaml#/paths/~1gyms~1{gymId}~1squad' }
+  /gyms/{gymId}/fighters/{fighterId}:
+    { $ref: 'gym/fighters.yaml#/paths/~1gyms~1{gymId}~1fighters~1{fighterId}' }
+  /gyms/{gymId}/fighters/{fighterId}/sessions:
+    { $ref: 'gym/fighters.yaml#/paths/~1gyms~1{gymId}~1fighters~1{fighterId}~1sessions' }
+  /gyms/{gymId}/fighters/{fighterId}/notes:
+    { $ref: 'gym/fighters.yaml#/paths/~1gyms~1{gymId}~1fighters~1{fighterId}~1notes' }
+  /gyms/{gymId}/fighters/{fighterId}/notes/{noteId}:
+    { $ref: 'gym/fighters.yaml#/paths/~1gyms~1{gymId}~1fighters~1{fighterId}~1notes~1{noteId}' }
+  /gyms/{gymId}/bookings/{bookingId}:
+    { $ref: 'gym/bookings.yaml#/paths/~1gyms~1{gymId}~1bookings~1{bookingId}' }
+  /gyms/{gymId}/threads/{threadId}/messages:
+    { $ref: 'gym/messages.yaml#/paths/~1gyms~1{gymId}~1threads~1{threadId}~1messages' }
+  /gyms/{gymId}/threads/{threadId}/messages/{messageId}:
+    { $ref: 'gym/messages.yaml#/paths/~1gyms~1{gymId}~1threads~1{threadId}~1messages~1{messageId}' }
+  /gyms/{gymId}/threads/{threadId}/read:
+    { $ref: 'gym/messages.yaml#/paths/~1gyms~1{gymId}~1threads~1{threadId}~1read' }
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }

@@ -9,6 +9,8 @@ CREATE TABLE personal_bookings (
   start_at DATETIME(3),
   local_date DATE,
   reminder_min LONGTEXT,
+  venue VARCHAR(200),
+  round_setup LONGTEXT,
   PRIMARY KEY (user_id, id),
   KEY by_seq (user_id, seq, size_bytes),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE

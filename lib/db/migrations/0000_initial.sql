@@ -38,7 +38,9 @@ CREATE TABLE `personal_bookings` (
 	`type` text NOT NULL,
 	`start_at` text NOT NULL,
 	`local_date` text NOT NULL,
-	`reminder_min` text NOT NULL
+	`reminder_min` text NOT NULL,
+	`venue` text,
+	`round_setup` text
 );
 --> statement-breakpoint
 CREATE INDEX `personal_bookings_by_start` ON `personal_bookings` (`start_at`);--> statement-breakpoint

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// ce99ba64898d
+// 3497d3b81c20

@@ -1,5 +1,5 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { SessionType } from '@/types/records';
+import type { PersonalBooking, SessionType } from '@/types/records';
 
 export const personalBookings = sqliteTable(
   'personal_bookings',
@@ -9,6 +9,8 @@ export const personalBookings = sqliteTable(
     startAt: text().notNull(),
     localDate: text().notNull(),
     reminderMin: text({ mode: 'json' }).$type<number[]>().notNull(),
+    venue: text(),
+    roundSetup: text({ mode: 'json' }).$type<PersonalBooking['roundSetup']>(),
   },
   (table) => [index('personal_bookings_by_start').on(table.startAt)],
 );

@@ -10,6 +10,7 @@ import (
 
 	"roundbook/server/internal/auth"
 	"roundbook/server/internal/domain"
+	"roundbook/server/internal/live"
 	"roundbook/server/internal/mail"
 	"roundbook/server/internal/store"
 )
@@ -17,6 +18,7 @@ import (
 // API holds the dependencies of the handlers.
 type API struct {
 	Store             *store.Store
+	Events            *live.Hub
 	Mail              mail.Sender
 	Tokens            auth.SessionTokens
 	IdentityProviders []auth.IdentityProvider

@@ -7,6 +7,7 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"roundbook/server/internal/httpapi"
+	"roundbook/server/internal/reminder"
 )
 
 type job struct {
@@ -15,10 +16,16 @@ type job struct {
 	run      func(ctx context.Context) error
 }
 
+// NewDispatcher returns the sender of scheduled e-mail, with the dependencies of api.
+func NewDispatcher(api *httpapi.API) reminder.Dispatcher {
+	return reminder.Dispatcher{Store: api.Store, Mail: api.Mail, Now: api.Now}
+}
+
 // startJobs schedules the background jobs. The returned function waits for running jobs.
 func startJobs(ctx context.Context, api *httpapi.API) (stopJobs func(), err error) {
 	jobs := []job{
 		{"delete expired rows", "@hourly", api.Store.DeleteExpiredRows},
+		{"send due e-mails", "@every 10s", NewDispatcher(api).SendDueEmails},
 	}
 	scheduler := cron.New(cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	for _, job := range jobs {

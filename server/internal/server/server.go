@@ -14,6 +14,7 @@ import (
 	"roundbook/server/internal/config"
 	"roundbook/server/internal/domain"
 	"roundbook/server/internal/httpapi"
+	"roundbook/server/internal/live"
 	"roundbook/server/internal/mail"
 	"roundbook/server/internal/store"
 )
@@ -49,6 +50,11 @@ func Run(ctx context.Context, settings config.Config, dependencies Dependencies)
 	}
 	defer stopJobs()
 
+	// Stopping the hub ends the event streams, which a graceful shutdown would otherwise wait for.
+	eventsCtx, stopEvents := context.WithCancel(ctx)
+	defer stopEvents()
+	go api.Events.Run(eventsCtx)
+
 	handler := api.NewHandler()
 	if dependencies.WrapHandler != nil {
 		handler = dependencies.WrapHandler(handler)
@@ -60,6 +66,7 @@ func Run(ctx context.Context, settings config.Config, dependencies Dependencies)
 func NewAPI(settings config.Config, dependencies Dependencies, dataStore *store.Store) *httpapi.API {
 	return &httpapi.API{
 		Store:             dataStore,
+		Events:            live.NewHub(dataStore, dependencies.Logger),
 		Mail:              mail.Sender{Addr: settings.SMTPAddr, Username: settings.SMTPUsername, Password: settings.SMTPPassword, From: settings.MailFrom},
 		Tokens:            auth.SessionTokens{Secret: settings.JWTSecret, Now: dependencies.Now},
 		IdentityProviders: dependencies.IdentityProviders,

@@ -75,6 +75,7 @@ func (s *Server) StartReplica() *Server {
 		ReceiptVerifier:   fake.ReceiptVerifier{Now: s.Clock.Now},
 		MealScanner:       fake.MealScanner{},
 	}, dataStore)
+	go replica.API.Events.Run(s.t.Context())
 	httpServer := httptest.NewServer(replica.API.NewHandler())
 	s.t.Cleanup(func() {
 		httpServer.Close()
@@ -82,6 +83,11 @@ func (s *Server) StartReplica() *Server {
 	})
 	replica.URL = httpServer.URL
 	return &replica
+}
+
+// SendDueEmails runs the scheduled e-mail job once.
+func (s *Server) SendDueEmails() error {
+	return server.NewDispatcher(s.API).SendDueEmails(s.t.Context())
 }
 
 // ConnectDatabase opens a connection for direct SQL, until the test ends.

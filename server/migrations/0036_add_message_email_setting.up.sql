@@ -1,0 +1,1 @@
+ALTER TABLE users ADD COLUMN has_message_emails BOOLEAN NOT NULL DEFAULT TRUE;
