@@ -24,6 +24,7 @@ function createNativeProject(platform, otherPlatform, testMatch) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/setupNative.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     clearMocks: true,
     testMatch,
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { SPACING } from '@/constants/layout';
@@ -10,6 +10,7 @@ import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { Stack } from '../layout/Stack';
 import { ContentFrame, useContentFrameStyle } from './ContentFrame';
+import { DetailPane } from './DetailPane';
 import { PageBackdrop, PageHeader, type PageHeaderProps } from './PageHeader';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
@@ -27,6 +28,10 @@ interface TabScreenProps<Item> extends PageHeaderProps {
   list?: ScreenList<Item>;
   /** A second pane on a tablet, which scrolls by itself. Null keeps the pane empty. */
   detail?: ReactNode;
+  /** The width of the first pane, as a multiple of the second. */
+  listFlex?: number;
+  /** For a detail that has its own list and input, and so must not scroll. */
+  isDetailFixed?: boolean;
   /** Stays above the tab bar. */
   footer?: ReactNode;
 }
@@ -36,6 +41,8 @@ export function TabScreen<Item>({
   children,
   list,
   detail,
+  listFlex = 1,
+  isDetailFixed,
   footer,
   actions,
   ...headerProps
@@ -105,14 +112,10 @@ export function TabScreen<Item>({
           <PageBackdrop />
           <View style={frameStyle}>{header}</View>
           <View style={[frameStyle, styles.panes]}>
-            <View style={styles.pane}>{scroller}</View>
-            <ScrollView
-              style={styles.pane}
-              contentContainerStyle={tabBarClearance}
-              keyboardShouldPersistTaps="handled"
-            >
-              <Stack>{detail}</Stack>
-            </ScrollView>
+            <View style={{ flex: listFlex }}>{scroller}</View>
+            <DetailPane isFixed={isDetailFixed} contentStyle={tabBarClearance}>
+              {detail}
+            </DetailPane>
           </View>
         </Stack>
       ) : (
