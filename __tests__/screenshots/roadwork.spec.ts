@@ -7,11 +7,12 @@ import {
   launchAsTestLogin,
   openTab,
   pressButton,
+  runWithFakes,
   setFakeState,
   test,
 } from '../helpers/browser/app';
 import { captureScreen } from '../helpers/browser/captureScreen';
-import { recordRoadwork, saveRoadwork } from '../helpers/browser/roadwork';
+import { getRouteMap, recordRoadwork, saveRoadwork } from '../helpers/browser/roadwork';
 
 const TALL_VIEWPORTS = { tall: { width: 390, height: 1700 } };
 
@@ -78,7 +79,19 @@ test('roadwork intervals', async ({ page }) => {
   await pressButton(page, /^Build intervals/);
   await captureScreen(page, 'roadwork/interval-builder');
   await pressButton(page, 'Save');
-  await recordRoadwork(page, 900, 'Start intervals');
+  await pressButton(page, /^Chest strap/);
+  await pressButton(page, 'Find my strap');
+  await pressButton(page, /Polar H10/);
+  await pressButton(page, 'Back');
+  await recordRoadwork(page, 40, 'Start intervals');
+  await runWithFakes(page, ({ clock, heartRateMonitor }) => {
+    for (let packetIndex = 0; packetIndex < 200; packetIndex++) {
+      clock.advanceTime(4000);
+      heartRateMonitor.controls.setState({ bpm: 120 + Math.round(packetIndex / 4) });
+      heartRateMonitor.sendPacket();
+    }
+  });
+  await expect(getRouteMap(page).locator('polyline').nth(2)).toBeAttached({ timeout: 20_000 });
   await captureScreen(page, 'roadwork/live-intervals');
 });
 

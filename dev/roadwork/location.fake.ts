@@ -26,10 +26,11 @@ interface LocationControls {
 
 export interface FakeLocation extends LocationService {
   controls: StoreApi<LocationControls>;
+  hasStartedUpdates(): Promise<boolean>;
 }
 
 /** Travels a winding loop. It reports a fix for every second of the clock, so a clock jump replays the route. */
-export function createFakeLocation({ clock, storage }: CoreFakes): FakeLocation {
+export function createFakeLocation({ appHost, clock, storage }: CoreFakes): FakeLocation {
   const controls = createPersistentControls<LocationControls>('location', storage, {
     access: 'undetermined',
     promptResult: 'granted',
@@ -93,6 +94,8 @@ export function createFakeLocation({ clock, storage }: CoreFakes): FakeLocation 
       updateInterval = undefined;
     },
     hasStartedUpdates: async () => updateInterval !== undefined,
+    hasBackgroundUpdates: async () =>
+      updateInterval !== undefined && appHost.controls.getState().isPhoneLocked,
     subscribeToUpdates(listener) {
       updateListener = listener;
       return () => (updateListener = null);

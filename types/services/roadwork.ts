@@ -23,8 +23,8 @@ export interface LocationService {
   /** Starts updates that continue while the phone is locked. It is idempotent. */
   startUpdates(): Promise<void>;
   stopUpdates(): Promise<void>;
-  /** Also true for updates that an earlier process started. */
-  hasStartedUpdates(): Promise<boolean>;
+  /** Whether updates run while the app is in the background. At launch, this means that the system relaunched it. */
+  hasBackgroundUpdates(): Promise<boolean>;
   /** Sets the one listener for updates. It first receives the fixes that arrived without a listener. */
   subscribeToUpdates(listener: FixListener): Unsubscribe;
 }

@@ -5,23 +5,25 @@ import { listRecords } from '../../helpers/testRuntime';
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW_MS }));
 
 describe('process death at 2 km', () => {
-  async function relaunchAfter(gapSec, { hasStartedUpdates = false, ...options } = {}) {
+  async function relaunchAfter(gapSec, { isPhoneLocked = false, ...options } = {}) {
     const killed = await startTestRecording(options);
     await killed.advanceTime(500);
     await killed.close();
     await killed.advanceTime(gapSec);
-    if (hasStartedUpdates) await killed.fakes.location.startUpdates();
+    // The system keeps the updates of a killed process registered.
+    await killed.fakes.location.startUpdates();
+    killed.fakes.appHost.controls.setState({ isPhoneLocked });
     return openRecorder(killed.fakes);
   }
 
   it.each([
     [30, false, true],
-    [3600, true, true],
-    [30, true, false],
+    [900, true, false],
+    [901, true, true],
   ])(
-    'after %s s with hasStartedUpdates %s, isInterrupted is %s',
-    async (gapSec, hasStartedUpdates, expected) => {
-      const recorder = await relaunchAfter(gapSec, { hasStartedUpdates });
+    'after %s s with isPhoneLocked %s, isInterrupted is %s',
+    async (gapSec, isPhoneLocked, expected) => {
+      const recorder = await relaunchAfter(gapSec, { isPhoneLocked });
 
       expect(recorder.getState().recording.isInterrupted).toBe(expected);
     },
@@ -51,7 +53,7 @@ describe('process death at 2 km', () => {
   });
 
   it('stops the updates that the killed process left running', async () => {
-    const recorder = await relaunchAfter(3600, { hasStartedUpdates: true });
+    const recorder = await relaunchAfter(3600, { isPhoneLocked: true });
 
     await recorder.advanceTime(1);
 

@@ -35,21 +35,20 @@ export function RouteCard({
   const mapHeight = MAP_HEIGHT[useIsTablet() ? 'tablet' : 'phone'];
   const hasRoute = track.length > 0;
   return (
-    <>
-      <Card>
-        {hasRoute && (
-          <>
-            <RouteMap track={track} heartRate={heartRate} height={mapHeight} />
-            <View style={[styles.divider, { backgroundColor: colors.border }]} />
-          </>
-        )}
-        <RoadworkTotalsRow
-          distanceM={distanceM}
-          durationSec={durationSec}
-          mode={mode}
-          isMovingTime={hasRoute}
-        />
-      </Card>
+    <Card>
+      {hasRoute && (
+        <>
+          <RouteMap track={track} heartRate={heartRate} height={mapHeight} />
+          <View style={[styles.divider, { backgroundColor: colors.border }]} />
+        </>
+      )}
+      <RoadworkTotalsRow
+        distanceM={distanceM}
+        durationSec={durationSec}
+        mode={mode}
+        isMovingTime={hasRoute}
+      />
+
       {distanceM === null && !hasRoute && (
         <Notice
           icon={MapPinOff}
@@ -61,7 +60,7 @@ export function RouteCard({
           }}
         />
       )}
-    </>
+    </Card>
   );
 }
 

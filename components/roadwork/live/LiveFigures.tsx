@@ -13,14 +13,29 @@ import { formatClock } from '@/lib/domain/common/duration';
 import type { RoadworkMode } from '@/lib/domain/roadwork/pointFilter';
 import { DistanceMetric, PaceMetric } from '../roadworkMetrics';
 
+/** A grid of four figures on a phone, and a column of them on a tablet. */
 export function LiveFigures({ mode }: { mode: RoadworkMode }): ReactElement | null {
   const metrics = useRecording((status) => status.metrics);
   const isTablet = useIsTablet();
   if (!metrics) return null;
   const { state, distanceM, movingSec, averageSpeedMps, currentSpeedMps } = metrics;
+  const time = {
+    label: getText('roadwork.metrics.time'),
+    value: formatClock(movingSec),
+    color: state === 'recording' ? 'text' : 'warning',
+  } as const;
+  if (isTablet) {
+    return (
+      <Card style={styles.column}>
+        <DistanceMetric variant="metricHero" distanceM={distanceM} />
+        <Metric variant="metricHero" {...time} />
+        <PaceMetric variant="metricLarge" speedMps={currentSpeedMps} mode={mode} />
+        <PaceMetric variant="metricLarge" kind="average" speedMps={averageSpeedMps} mode={mode} />
+      </Card>
+    );
+  }
   // From one hour, the clock is wider than half a phone.
-  const phoneVariant = movingSec < 3600 ? 'metricLarge' : 'metricMedium';
-  const variant = isTablet ? 'metricLarge' : phoneVariant;
+  const variant = movingSec < 3600 ? 'metricLarge' : 'metricMedium';
   return (
     <Card>
       <Row>
@@ -28,13 +43,8 @@ export function LiveFigures({ mode }: { mode: RoadworkMode }): ReactElement | nu
           <DistanceMetric variant={variant} distanceM={distanceM} />
           <PaceMetric variant="metricMedium" speedMps={currentSpeedMps} mode={mode} />
         </Stack>
-        <Stack isFlexible>
-          <Metric
-            variant={variant}
-            color={state === 'recording' ? 'text' : 'warning'}
-            label={getText('roadwork.metrics.time')}
-            value={formatClock(movingSec)}
-          />
+        <Stack style={styles.timeColumn}>
+          <Metric variant={variant} {...time} />
           <PaceMetric
             variant="metricMedium"
             kind="average"
@@ -66,5 +76,7 @@ export function TimeOnlyClock(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: { flexGrow: 1, justifyContent: 'space-around', gap: 0 },
+  timeColumn: { minWidth: '42%' },
   clock: { minHeight: 120 },
 });

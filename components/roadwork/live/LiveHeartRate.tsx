@@ -2,6 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { LiveZoneBar } from '@/components/heart-rate/LiveZoneBar';
+import { getStrapStatusText } from '@/components/heart-rate/strapText';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { IconTile } from '@/components/ui/layout/IconTile';
@@ -10,7 +11,7 @@ import { AppText } from '@/components/ui/text/AppText';
 import { Metric } from '@/components/ui/text/Metric';
 import { useFeatureAccess } from '@/hooks/account/useAccount';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useIsStrapPaired, useLiveBpm } from '@/hooks/heart-rate/useStrap';
+import { useIsStrapPaired, useLiveBpm, useStrap } from '@/hooks/heart-rate/useStrap';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { getText } from '@/i18n/getText';
 import { getPercentOfMax } from '@/lib/domain/heart-rate/zones';
@@ -19,6 +20,7 @@ import { getPercentOfMax } from '@/lib/domain/heart-rate/zones';
 export function LiveHeartRate(): ReactElement | null {
   const navigation = useAppNavigation();
   const bpm = useLiveBpm();
+  const strapStatusText = useStrap(getStrapStatusText);
   const { maxHr } = useProfile();
   const hasZones = useFeatureAccess('live_zones') === 'allowed';
   if (!useIsStrapPaired()) return null;
@@ -30,7 +32,7 @@ export function LiveHeartRate(): ReactElement | null {
           <Metric value={bpm} unit={getText('common.units.bpm')} />
           <AppText variant="caption" color="muted">
             {bpm === null
-              ? getText('roadwork.live.noReading')
+              ? strapStatusText
               : getText('roadwork.live.percentOfMax', { percent: getPercentOfMax(bpm, maxHr) })}
           </AppText>
         </Stack>

@@ -5,12 +5,14 @@ import { Card } from '@/components/ui/layout/Card';
 import { IconTile } from '@/components/ui/layout/IconTile';
 import { Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
+import { useLiveRouteHeartRate } from '@/hooks/roadwork/useLiveRouteHeartRate';
 import { useRecording } from '@/hooks/roadwork/useRecording';
 import { getText } from '@/i18n/getText';
 import { RouteMap } from '../map/RouteMap';
 
 /** Fills the height that the figures leave. */
-export function LiveMap(): ReactElement {
+export function LiveMap({ sessionId }: { sessionId: string }): ReactElement {
+  const heartRate = useLiveRouteHeartRate(sessionId);
   const track = useRecording((status) => status.drawnTrack);
   const [height, setHeight] = useState(0);
   return (
@@ -23,7 +25,7 @@ export function LiveMap(): ReactElement {
       >
         {track.length > 0 ? (
           <View style={StyleSheet.absoluteFill}>
-            {height > 0 && <RouteMap track={track} height={height} isLive />}
+            {height > 0 && <RouteMap track={track} height={height} heartRate={heartRate} isLive />}
           </View>
         ) : (
           <>
@@ -39,5 +41,5 @@ export function LiveMap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, minHeight: 170 },
+  card: { flex: 1, minHeight: 156 },
 });

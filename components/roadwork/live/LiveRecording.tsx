@@ -19,7 +19,7 @@ import { LiveInterval } from './LiveInterval';
 import { LiveMap } from './LiveMap';
 
 export function LiveRecording({
-  recording: { mode, isIndoor, intervalSetup },
+  recording: { sessionId, mode, isIndoor, intervalSetup },
 }: {
   recording: Recording;
 }): ReactElement {
@@ -45,7 +45,7 @@ export function LiveRecording({
           {hasMap ? <LiveFigures mode={mode} /> : <TimeOnlyClock />}
           <LiveHeartRate />
         </Stack>
-        {hasMap && <LiveMap />}
+        {hasMap && <LiveMap sessionId={sessionId} />}
       </ScrollView>
       <ContentFrame
         width="narrow"
@@ -60,6 +60,6 @@ export function LiveRecording({
 const styles = StyleSheet.create({
   filling: { flexGrow: 1 },
   columns: { flexDirection: 'row' },
-  sideColumn: { width: 420 },
+  sideColumn: { width: 360 },
   controls: { paddingTop: SPACING.md },
 });

@@ -48,22 +48,23 @@ export function EndpointMarkers({
   const outline = { stroke: colors.text, strokeWidth: 3 };
   return (
     <>
-      <Circle cx={start.x} cy={start.y} r={7} fill={colors.green} {...outline} />
-      {isLive ? (
-        <>
-          <Circle cx={end.x} cy={end.y} r={14} fill={getTint(colors.accent, 'medium')} />
-          <Circle cx={end.x} cy={end.y} r={7} fill={colors.accent} {...outline} />
-        </>
-      ) : (
+      {!isLive && (
         <Rect
-          x={end.x - 6}
-          y={end.y - 6}
-          width={12}
-          height={12}
+          x={end.x - 7}
+          y={end.y - 7}
+          width={14}
+          height={14}
           rx={3}
           fill={colors.card}
           {...outline}
         />
+      )}
+      <Circle cx={start.x} cy={start.y} r={6.5} fill={colors.green} {...outline} />
+      {isLive && (
+        <>
+          <Circle cx={end.x} cy={end.y} r={14} fill={getTint(colors.accent, 'medium')} />
+          <Circle cx={end.x} cy={end.y} r={7} fill={colors.accent} {...outline} />
+        </>
       )}
     </>
   );

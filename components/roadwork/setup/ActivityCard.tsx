@@ -1,6 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { StrapSettingsRow } from '@/components/heart-rate/StrapSettingsRow';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { Card } from '@/components/ui/layout/Card';
 import { RowList } from '@/components/ui/layout/ListCard';
@@ -27,6 +28,7 @@ export function ActivityCard({
       {!settings.isIndoor && <LocationNotice />}
       <RowList>
         {!settings.isIndoor && hasAccess && <SignalRow />}
+        <StrapSettingsRow />
         <SwitchRow
           icon={House}
           title={getText('roadwork.setup.indoor')}

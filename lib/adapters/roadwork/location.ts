@@ -38,7 +38,7 @@ export const location: LocationService = {
   },
   async startUpdates() {
     // Android throws when a foreground service is started from the background. Running updates continue.
-    if (AppState.currentState === 'background' && (await location.hasStartedUpdates())) return;
+    if (await location.hasBackgroundUpdates()) return;
     await startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       ...FIX_OPTIONS,
       activityType: ActivityType.Fitness,
@@ -53,9 +53,11 @@ export const location: LocationService = {
     });
   },
   async stopUpdates() {
-    if (await location.hasStartedUpdates()) await stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    if (await hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME))
+      await stopLocationUpdatesAsync(LOCATION_TASK_NAME);
   },
-  hasStartedUpdates: () => hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME),
+  hasBackgroundUpdates: async () =>
+    AppState.currentState === 'background' && hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME),
   subscribeToUpdates,
 };
 

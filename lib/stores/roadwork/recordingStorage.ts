@@ -13,7 +13,7 @@ import type { UserContext } from '../userContext';
 import { createRouteBuffer, type RouteBuffer } from './routeBuffer';
 
 /** When the system relaunches the app within this time of its last point, the recording continues. */
-const MAX_RELAUNCH_GAP_SEC = 120;
+const MAX_RELAUNCH_GAP_SEC = 15 * 60;
 
 /** Stores `recording` with the unsaved points. After a failure they stay in `buffer` for the next call. */
 export async function storeRecording(
@@ -33,7 +33,7 @@ export async function storeRecording(
   }
 }
 
-/** Loads the recording of an earlier process. If its GPS updates ended with that process, it is paused at its last point. */
+/** Loads the recording of an earlier process. Unless the system relaunched the app to continue it, a route is paused at its last point. */
 export async function loadRecording({
   database,
   services: { clock, location },
@@ -45,7 +45,7 @@ export async function loadRecording({
 
   const lastActiveSec = Math.max(buffer.latestPoint.offsetSec, ...recording.stepEndOffsetsSec);
   const isRecent = getOffsetSec(recording, clock.now()) - lastActiveSec <= MAX_RELAUNCH_GAP_SEC;
-  if (isRecent && (await location.hasStartedUpdates().catch(logError)))
+  if (isRecent && (await location.hasBackgroundUpdates().catch(logError)))
     return { recording, buffer };
   return {
     recording: { ...pauseRecording(recording, lastActiveSec), isInterrupted: true },

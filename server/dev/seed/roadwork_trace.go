@@ -52,7 +52,7 @@ func (t roadworkTrace) listIntervalResults(steps []roadworkStep) []fields {
 	return results
 }
 
-// buildLoop returns route points whose bearing makes one full turn, with random bends.
+// buildLoop returns route points whose bearing makes almost one full turn, with random bends.
 func (h *history) buildLoop(trace roadworkTrace) [][]float64 {
 	durationSec := len(trace.bpm)
 	phase := 2 * math.Pi * h.random.Float64()
@@ -60,7 +60,7 @@ func (h *history) buildLoop(trace roadworkTrace) [][]float64 {
 	points := [][]float64{{lat, lon, 0, 5}}
 	for startSec := 0; startSec < durationSec; startSec += pointIntervalSec {
 		endSec := min(startSec+pointIntervalSec, durationSec)
-		angle := 2*math.Pi*trace.distanceM[endSec]/trace.distanceM[durationSec] + phase
+		angle := 1.9*math.Pi*trace.distanceM[endSec]/trace.distanceM[durationSec] + phase
 		bearing := angle + 0.4*math.Sin(2*angle) + 0.65*math.Sin(5*angle+phase) + 0.3*math.Sin(12*angle)
 		stepDegrees := (trace.distanceM[endSec] - trace.distanceM[startSec]) / metersPerDegree
 		lat += stepDegrees * math.Cos(bearing)
