@@ -12,13 +12,13 @@ import { NameField } from '@/components/nutrition/forms/FoodFields';
 import { MacroFields } from '@/components/nutrition/forms/MacroFields';
 import { MacroSummary } from '@/components/nutrition/forms/MacroSummary';
 import { Stepper } from '@/components/ui/controls/Stepper';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { FormChipField, FormDateField } from '@/components/ui/fields/FormFields';
 import { Card } from '@/components/ui/layout/Card';
 import { Columns } from '@/components/ui/layout/Columns';
 import { ListCard } from '@/components/ui/layout/ListCard';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { RecordLoader } from '@/components/ui/screens/RecordLoader';
+import { AppText } from '@/components/ui/text/AppText';
 import { useDeletion } from '@/hooks/nutrition/useDeletion';
 import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
 import { useServices } from '@/hooks/runtime/useRuntime';
@@ -93,11 +93,15 @@ function BatchForm({ original }: { original: BatchRecipe | null }): ReactElement
             </ListCard>
             <Card label={getText('nutrition.batches.eachPortion')}>
               <MacroSummary macros={totals && scaleMacros(totals, 1 / portionCount)} />
+              {original && (
+                <AppText variant="caption" color="muted">
+                  {getText('nutrition.batches.editNotice')}
+                </AppText>
+              )}
             </Card>
             <Card>
               <FormDateField name="cookedAt" label={getText('nutrition.batches.cookedAt')} />
             </Card>
-            {original && <Notice message={getText('nutrition.batches.editNotice')} />}
           </>
         }
       />

@@ -32,13 +32,6 @@ export function BatchesScreen({ navigation, route }: ScreenProps<'Batches'>): Re
       subtitle={formatRelativeDate(localDate, today)}
       action={<IconButton icon={Plus} {...addAction} />}
     >
-      {currentBatches.length > 0 && (
-        <ListCard label={getText('nutrition.batches.current')}>
-          {currentBatches.map((batch) => (
-            <BatchRow key={batch.recipe.id} batch={batch} localDate={localDate} />
-          ))}
-        </ListCard>
-      )}
       <QueryView query={query}>
         {(batches) =>
           batches.length === 0 ? (
@@ -64,6 +57,14 @@ export function BatchesScreen({ navigation, route }: ScreenProps<'Batches'>): Re
           )
         }
       </QueryView>
+      {/* Below the recipes, so that a double tap on Cook again cannot land on Log portion. */}
+      {currentBatches.length > 0 && (
+        <ListCard label={getText('nutrition.batches.current')}>
+          {currentBatches.map((batch) => (
+            <BatchRow key={batch.recipe.id} batch={batch} localDate={localDate} />
+          ))}
+        </ListCard>
+      )}
     </DetailScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { ScanEstimateCard } from '@/components/nutrition/camera/ScanEstimateCard';
 import { NameField, ServingWeightField, TimeField } from '@/components/nutrition/forms/FoodFields';
 import { MacroFields } from '@/components/nutrition/forms/MacroFields';
 import {
@@ -9,9 +10,9 @@ import {
   toManualFoodInput,
 } from '@/components/nutrition/forms/manualFoodSchema';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
-import { Notice } from '@/components/ui/feedback/Notice';
 import { Card } from '@/components/ui/layout/Card';
 import { ListCard } from '@/components/ui/layout/ListCard';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { RecordLoader } from '@/components/ui/screens/RecordLoader';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
@@ -33,11 +34,12 @@ export function ManualFoodScreen({ route: { params } }: ScreenProps<'ManualFood'
 
 function ManualFoodForm(subject: ManualFoodSubject): ReactElement {
   const { entry, barcode, isNew } = subject;
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
+  const [customFoodId] = useState(createId);
   const saveAndClose = useSaveAndClose();
   const deletion = useDeletion('food_entry', entry);
   const form = useForm({
-    resolver: zodResolver(createManualFoodSchema(subject, clock)),
+    resolver: zodResolver(createManualFoodSchema(subject, customFoodId, clock)),
     defaultValues: toManualFoodInput(subject),
   });
   const savesFood = useWatch({ control: form.control, name: 'savesFood' });
@@ -63,18 +65,15 @@ function ManualFoodForm(subject: ManualFoodSubject): ReactElement {
         )
       }
     >
-      {isScanReview && (
-        <Notice
-          icon={NUTRITION_STYLES.scan.icon}
-          message={getText('nutrition.scan.reviewNotice')}
-        />
-      )}
+      {isScanReview && <ScanEstimateCard />}
       {barcode !== undefined && (
-        <Notice
-          icon={NUTRITION_STYLES.barcode.icon}
-          title={getText('nutrition.barcode.unknownTitle')}
-          message={getText('nutrition.barcode.unknownMessage')}
-        />
+        <ListCard>
+          <ListRow
+            {...NUTRITION_STYLES.barcode}
+            title={getText('nutrition.barcode.unknownTitle')}
+            subtitle={getText('nutrition.barcode.unknownMessage')}
+          />
+        </ListCard>
       )}
       <Card>
         <NameField />

@@ -39,6 +39,10 @@ export function useScanUsage(): UseQueryResult<ScanUsage> {
     () => services.network.subscribeToConnectivity((isConnected) => isConnected && refetch()),
     [services.network, refetch],
   );
+  useEffect(
+    () => services.appHost.subscribeToVisibility((isForeground) => isForeground && refetch()),
+    [services.appHost, refetch],
+  );
   return query;
 }
 

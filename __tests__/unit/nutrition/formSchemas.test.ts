@@ -60,7 +60,7 @@ describe('entry fields', () => {
   it('saves an unknown barcode as a custom food that the entry refers to', () => {
     const subject = { entry: createTestEntry(), barcode: UNKNOWN_BARCODE };
 
-    const [food, entry] = createManualFoodSchema(subject, clock).parse(
+    const [food, entry] = createManualFoodSchema(subject, 'food', clock).parse(
       toManualFoodInput(subject),
     ).changes;
 

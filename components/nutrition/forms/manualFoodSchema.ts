@@ -57,9 +57,10 @@ export function toManualFoodInput(subject: ManualFoodSubject): ManualFoodInput {
   };
 }
 
-/** Converts the form to the entry and, with `savesFood`, a custom food that has the entry's id. */
+/** Converts the form to the entry and, with `savesFood`, the custom food `customFoodId`. */
 export function createManualFoodSchema(
   subject: ManualFoodSubject,
+  customFoodId: string,
   clock: Clock,
 ): z.ZodType<{ name: string; changes: RecordChange[] }, ManualFoodInput> {
   const { entry: original, barcode = null } = subject;
@@ -70,7 +71,7 @@ export function createManualFoodSchema(
       const foodId = name === original.name ? original.foodId : null;
       const entry = { ...original, ...macros, ...time, name, foodId };
       if (!savesFood) return { name, changes: [createChange('food_entry', entry)] };
-      const food = { ...macros, id: original.id, name, servingG, barcode };
+      const food = { ...macros, id: customFoodId, name, servingG, barcode };
       const serving = measureFood(convertCustomFood(food));
       return {
         name,

@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
 import { ListRow } from '@/components/ui/layout/ListRow';
-import { SPACING } from '@/constants/layout';
 import { joinDetails } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { type MeasuredFood, measureFood } from '@/lib/domain/nutrition/food';
@@ -23,32 +22,32 @@ export function SuggestionRow({
   suggestion: { food, quantity },
   onPress,
   onLog,
-  entryCount,
+  entryCount = 0,
 }: SuggestionRowProps): ReactElement {
   const measured = measureFood(food, quantity);
   return (
     <ListRow
       title={food.name}
       subtitle={joinDetails(formatKcal(measured.kcal), formatFoodQuantity(measured))}
+      trailing={
+        entryCount > 0 ? (
+          <StatusBadge
+            tone="success"
+            label={getText('nutrition.search.entryCount', { count: entryCount })}
+          />
+        ) : undefined
+      }
       action={
         onLog && (
-          <View style={styles.action}>
-            <IconButton
-              icon={Plus}
-              variant={entryCount ? 'primary' : 'secondary'}
-              badgeCount={entryCount}
-              label={getText('nutrition.search.log', { name: food.name })}
-              onPress={() => onLog(measured)}
-            />
-          </View>
+          <IconButton
+            icon={Plus}
+
+            label={getText('nutrition.search.log', { name: food.name })}
+            onPress={() => onLog(measured)}
+          />
         )
       }
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // RowList clips its rows, and the badge overhangs the button.
-  action: { paddingRight: SPACING.xs },
-});

@@ -2,10 +2,10 @@ import { type Food, type FoodQuantity, measureFood } from './food';
 
 const STEP_G = 10;
 
-/** Lists the serving labels, then null for grams when the food has a weight. */
+/** Lists null for grams when the food has a weight, then the serving labels. */
 export function listQuantityUnits(food: Food): (string | null)[] {
   const labels = food.servings.map(({ label }) => label);
-  return food.basisG ? [...labels, null] : labels;
+  return food.basisG ? [null, ...labels] : labels;
 }
 
 /** A change to grams keeps the weight. A change to another serving starts at one. */
