@@ -7,7 +7,7 @@ import { ChartCanvas, ChartLabel } from './ChartCanvas';
 
 const MARGIN = { top: 8, right: 38, bottom: 22, left: 2 };
 const Y_TICK_COUNT = 3;
-const EDGE_ZONE = 16;
+const EDGE_ZONE = 8;
 
 export interface ChartScales {
   scaleX: ScaleLinear<number, number>;

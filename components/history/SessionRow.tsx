@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Metric } from '@/components/ui/text/Metric';
+import { MODE_ICONS } from '@/constants/roadwork';
 import { SESSION_TYPE_STYLES } from '@/constants/sessionTypes';
 import { useProfile } from '@/hooks/account/useProfile';
 import { formatTime, getDurationQuantity, joinDetails } from '@/i18n/format';
@@ -19,6 +20,7 @@ export function SessionRow({ session, dateText, onPress }: SessionRowProps): Rea
   return (
     <ListRow
       {...SESSION_TYPE_STYLES[session.type]}
+      {...(session.mode && { icon: MODE_ICONS[session.mode] })}
       title={getSessionTitle(session)}
       subtitle={
         joinDetails(dateText, getSessionDetails(session, distanceUnit)) ||
