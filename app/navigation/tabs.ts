@@ -1,15 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Footprints from 'lucide-react-native/icons/footprints';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ComponentType } from 'react';
+import { useGym, useGymRole, useInvitationLinks } from '@/hooks/gym/useGym';
+import { useUnreadCount } from '@/hooks/gym/useMessages';
 import { useOpenLogSheet } from '@/hooks/history/useOpenLogSheet';
+import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { getText } from '@/i18n/getText';
 import type { TabParamList } from '@/types/navigation/root';
 import { CampScreen } from '../camp/CampScreen';
+import { BookingsScreen } from '../gym/bookings/BookingsScreen';
+import { GymScreen } from '../gym/membership/GymScreen';
+import { MessagesScreen } from '../gym/messages/MessagesScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { NutritionScreen } from '../nutrition/NutritionScreen';
 import { RunScreen } from '../roadwork/RunScreen';
@@ -49,10 +58,48 @@ const FIGHTER_TABS: Tab[] = [
   },
 ];
 
+const BOOKINGS_TAB: Tab = {
+  name: 'Bookings',
+  label: getText('gym.bookings.title'),
+  icon: Calendar,
+  component: BookingsScreen,
+};
+const MESSAGES_TAB: Tab = {
+  name: 'Messages',
+  label: getText('gym.messages.title'),
+  icon: MessageCircle,
+  component: MessagesScreen,
+};
+const GYM_TAB: Tab = {
+  name: 'Gym',
+  label: getText('gym.title'),
+  icon: Warehouse,
+  component: GymScreen,
+};
+
+/** Selects the tabs of the user's role. Staff get the fighter's tabs for their own training. */
 export function useTabSet(): TabSet {
+  const navigation = useAppNavigation();
   const openLogSheet = useOpenLogSheet();
+  const role = useGymRole();
+  const isOwnTraining = useGym((status) => status.isOwnTraining);
+  const hasGym = useGym((status) => Boolean(status.overview?.current));
+  const messagesTab = { ...MESSAGES_TAB, badgeCount: useUnreadCount() };
+  useInvitationLinks();
+
+  if (role === 'fighter' || isOwnTraining)
+    return {
+      tabs: FIGHTER_TABS,
+      plusAction: { label: getText('history.log.open'), onPress: openLogSheet },
+    };
+  if (role === 'specialist') return { tabs: [messagesTab] };
   return {
-    tabs: FIGHTER_TABS,
-    plusAction: { label: getText('history.log.open'), onPress: openLogSheet },
+    tabs: [BOOKINGS_TAB, messagesTab, GYM_TAB],
+    plusAction: hasGym
+      ? {
+          label: getText('gym.bookings.new'),
+          onPress: () => navigation.navigate('BookingForm', {}),
+        }
+      : undefined,
   };
 }

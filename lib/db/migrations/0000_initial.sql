@@ -33,6 +33,24 @@ CREATE TABLE `weigh_ins` (
 );
 --> statement-breakpoint
 CREATE INDEX `weigh_ins_by_date` ON `weigh_ins` (`local_date`,`measured_at`,`id`);--> statement-breakpoint
+CREATE TABLE `gym_cache` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`fetched_at_ms` integer NOT NULL,
+	`value` text NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `gym_writes` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`gym_id` text NOT NULL,
+	`payload` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`sync_state` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `personal_bookings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
@@ -43,7 +61,7 @@ CREATE TABLE `personal_bookings` (
 	`round_setup` text
 );
 --> statement-breakpoint
-CREATE INDEX `personal_bookings_by_start` ON `personal_bookings` (`start_at`);--> statement-breakpoint
+CREATE INDEX `personal_bookings_by_date` ON `personal_bookings` (`local_date`);--> statement-breakpoint
 CREATE TABLE `batch_recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 3497d3b81c20
+// 647a3d1d6988

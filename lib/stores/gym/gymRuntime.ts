@@ -1,10 +1,50 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { logUnexpectedError } from '@/lib/api/errors';
+import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { SyncChannel } from '@/lib/sync/channel';
+import type { GymTaskRunner } from '@/lib/sync/gym/context';
+import { createGymChannel } from '@/lib/sync/gym/gymChannel';
+import { pullOverview } from '@/lib/sync/gym/pullOverview';
+import { createRetryLoop } from '@/lib/sync/retryLoop';
 import type { UserContext } from '../userContext';
+import { createGymStore, type GymStatus } from './gymStore';
+import { createGymWriter, type GymWriter } from './gymWriter';
+import { startLiveUpdates } from './liveUpdates';
+import { createReminderStore, type ReminderStatus } from './reminderStore';
 
 export interface GymRuntime {
   gymChannels: SyncChannel[];
+  gymStore: StoreApi<GymStatus>;
+  gymWriter: GymWriter;
+  reminderStore: StoreApi<ReminderStatus>;
+  runGymTask: GymTaskRunner;
+  /** Resolves after the attempt, whether or not it succeeded. A failure is retried with backoff. */
+  refreshGym(): Promise<void>;
 }
 
-export async function createGymRuntime(_context: UserContext): Promise<GymRuntime> {
-  return { gymChannels: [] };
+export async function createGymRuntime(context: UserContext): Promise<GymRuntime> {
+  const enqueueTask = createTaskQueue();
+  const runGymTask: GymTaskRunner = (task) =>
+    enqueueTask(() => task({ ...context, clock: context.services.clock }));
+  const refreshLoop = createRetryLoop(async () => {
+    try {
+      await runGymTask(pullOverview);
+      return true;
+    } catch (error) {
+      logUnexpectedError(error);
+      return false;
+    }
+  });
+  context.addCleanup(refreshLoop.stopLoop);
+
+  const gymStore = await createGymStore(context);
+  startLiveUpdates(context, gymStore, refreshLoop.requestAttempt);
+  return {
+    gymChannels: [createGymChannel(runGymTask)],
+    gymStore,
+    gymWriter: createGymWriter(context, gymStore),
+    reminderStore: createReminderStore(context),
+    runGymTask,
+    refreshGym: refreshLoop.requestAttempt,
+  };
 }
