@@ -14,7 +14,7 @@ import type { Round } from '@/types/records';
 import { formatChange } from './formatChange';
 
 const FULL_BAR_RECOVERY_BPM = 45;
-const COLUMN_FLEXES = { round: [3, 3.4, 3.4, 7], station: [6, 3.4, 3.4, 4.4] };
+const COLUMN_FLEXES = { round: [3.6, 3.4, 3.4, 6.6], station: [6, 3.4, 3.4, 4.4] };
 
 type RowKind = keyof typeof COLUMN_FLEXES;
 

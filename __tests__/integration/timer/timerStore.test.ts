@@ -1,29 +1,16 @@
-import { buildRounds } from '@/lib/domain/timer/roundSetup';
 import { TEST_NOW_MS } from '../../helpers/records';
 import { listRecords, openTestRuntime, waitForState } from '../../helpers/testRuntime';
+import { createTestPlan, runSeconds, startTestTimer } from '../../helpers/timer';
 
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW_MS }));
 
-async function startTimer({ preparationSec = 0, ...setup } = {}) {
-  const runtime = await openTestRuntime();
-  const plan = {
-    type: 'bag',
-    rounds: buildRounds({ roundCount: 3, workSec: 180, restSec: 60, ...setup }),
-    preparationSec,
-    templateId: null,
-  };
-  await runtime.timerStore.getState().startTimer(plan);
-  return { ...runtime, plan, timer: runtime.timerStore.getState() };
-}
-
-const runTicks = (durationSec) => jest.advanceTimersByTimeAsync(durationSec * 1000);
 const listCues = (fakes) => fakes.cuePlayer.controls.getState().playedCues;
 
 describe('timer store', () => {
   it('plays every cue of a session in order', async () => {
-    const { fakes } = await startTimer({ roundCount: 2, preparationSec: 10 });
+    const { fakes } = await startTestTimer({ roundCount: 2, preparationSec: 10 });
 
-    await runTicks(430);
+    await runSeconds(430);
 
     expect(listCues(fakes)).toEqual([
       'round_start',
@@ -36,9 +23,9 @@ describe('timer store', () => {
   });
 
   it('rings one bell per boundary when there is no rest', async () => {
-    const { fakes } = await startTimer({ workSec: 30, restSec: 0 });
+    const { fakes } = await startTestTimer({ workSec: 30, restSec: 0 });
 
-    await runTicks(90);
+    await runSeconds(90);
 
     expect(listCues(fakes).filter((cue) => cue !== 'warning')).toEqual([
       'round_start',
@@ -49,8 +36,8 @@ describe('timer store', () => {
   });
 
   it('is in round 2 with 2:30 left after no ticks from 0:10 to 4:30', async () => {
-    const { fakes, timer, timerStore } = await startTimer();
-    await runTicks(10);
+    const { fakes, timer, timerStore } = await startTestTimer();
+    await runSeconds(10);
 
     fakes.clock.advanceTime(260_000);
     timer.processTick();
@@ -62,7 +49,7 @@ describe('timer store', () => {
   });
 
   it('does not play the bells that a suspension missed', async () => {
-    const { fakes, timer } = await startTimer();
+    const { fakes, timer } = await startTestTimer();
 
     fakes.clock.advanceTime(270_000);
     timer.processTick();
@@ -71,13 +58,13 @@ describe('timer store', () => {
   });
 
   it('saves 6 × 3:00 as 1,380 s, without the preparation and pauses', async () => {
-    const runtime = await startTimer({ roundCount: 6, preparationSec: 10 });
-    await runTicks(100);
+    const runtime = await startTestTimer({ roundCount: 6, preparationSec: 10 });
+    await runSeconds(100);
     await runtime.timer.pauseTimer();
-    await runTicks(500);
+    await runSeconds(500);
     await runtime.timer.resumeTimer();
 
-    await runTicks(1290);
+    await runSeconds(1290);
 
     expect(await listRecords(runtime, 'session')).toMatchObject([
       { durationSec: 1380, source: 'timer' },
@@ -85,10 +72,10 @@ describe('timer store', () => {
   });
 
   it('saves one session ending at the final bell when reopened an hour after being killed', async () => {
-    const killed = await startTimer();
-    await runTicks(250);
+    const killed = await startTestTimer();
+    await runSeconds(250);
     await killed.close();
-    await runTicks(3600);
+    await runSeconds(3600);
 
     const reopened = await openTestRuntime(killed.fakes);
     await waitForState(reopened.timerStore, (status) => status.savedSessionId);
@@ -99,11 +86,11 @@ describe('timer store', () => {
   });
 
   it('runs round 1 unpaused after start, pause, stop, start', async () => {
-    const { timer, timerStore, plan } = await startTimer();
+    const { timer, timerStore } = await startTestTimer();
     await timer.pauseTimer();
     await timer.discardRun();
 
-    await timer.startTimer(plan);
+    await timer.startTimer(createTestPlan());
 
     expect(timerStore.getState().state).toMatchObject({
       isPaused: false,
@@ -112,8 +99,8 @@ describe('timer store', () => {
   });
 
   it('saves the rounds done when stopped early', async () => {
-    const runtime = await startTimer();
-    await runTicks(300);
+    const runtime = await startTestTimer();
+    await runSeconds(300);
 
     await runtime.timer.saveRun();
 
@@ -128,8 +115,8 @@ describe('timer store', () => {
   });
 
   it('starts the rest when a round is skipped', async () => {
-    const { timer, timerStore } = await startTimer();
-    await runTicks(40);
+    const { timer, timerStore } = await startTestTimer();
+    await runSeconds(40);
 
     await timer.skipPhase();
 
@@ -141,9 +128,9 @@ describe('timer store', () => {
 
   it('keeps the rounds for a retry when the save at the final bell fails', async () => {
     jest.spyOn(console, 'error').mockImplementation();
-    const runtime = await startTimer();
+    const runtime = await startTestTimer();
     runtime.fakes.databaseFiles.controls.setState({ isDiskFull: true });
-    await runTicks(700);
+    await runSeconds(700);
     runtime.fakes.databaseFiles.controls.setState({ isDiskFull: false });
 
     await runtime.timer.saveRun();

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
-import { getMetricStyle } from '@/constants/typography';
+import { getMetricStyle, TEXT_STYLES } from '@/constants/typography';
 import { useRoundHeartRate } from '@/hooks/heart-rate/useRoundHeartRate';
 import { getText } from '@/i18n/getText';
 import { MeasuredArea } from '../running/MeasuredArea';
@@ -11,7 +11,8 @@ import { MeasuredArea } from '../running/MeasuredArea';
 const METRIC_WIDTH = 3;
 const METRIC_HEIGHT = 1.48;
 const LABEL_SIZE = 0.22;
-const LABEL_LINE_HEIGHT = 0.26;
+
+const LINE_HEIGHT_RATIO = 1.2;
 
 /** Takes no space until the first reading, then stays through drop-outs so that the clock keeps its size. */
 export function LandscapeHeartRate({ isColumn }: { isColumn: boolean }): ReactElement | null {
@@ -55,7 +56,8 @@ interface ScaledMetricProps {
 
 function ScaledMetric({ label, value, fontSize }: ScaledMetricProps): ReactElement {
   const valueText = value ?? getText('common.noValue');
-  const labelStyle = { fontSize: fontSize * LABEL_SIZE, lineHeight: fontSize * LABEL_LINE_HEIGHT };
+  const labelSize = Math.max(TEXT_STYLES.label.fontSize, fontSize * LABEL_SIZE);
+  const labelStyle = { fontSize: labelSize, lineHeight: labelSize * LINE_HEIGHT_RATIO };
   return (
     <View accessible role="group" aria-label={`${label} ${valueText}`}>
       <AppText variant="label" allowFontScaling={false} style={labelStyle}>

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { Row, Stack } from '@/components/ui/layout/Stack';
+import { AppText } from '@/components/ui/text/AppText';
 import { SIZE, SPACING } from '@/constants/layout';
 import { useIsTimerPaused, usePauseToggle, useTimer } from '@/hooks/timer/useTimer';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -15,7 +16,10 @@ import { selectPhaseStyle } from '../phaseStyle';
 import { TimerControls } from '../running/TimerControls';
 import { LandscapeDisplay } from './LandscapeDisplay';
 
-/** A tap anywhere pauses, and the controls show only while paused. */
+// A press with a glove is slow, and must still pause.
+const LONG_PRESS_MS = 1000;
+
+/** A tap anywhere pauses and shows the controls. A long press exits without pausing. */
 export function LandscapeTimer({
   plan,
   onExit,
@@ -27,6 +31,7 @@ export function LandscapeTimer({
   const { width, height } = useWindowDimensions();
   const { backgroundColor } = useTimer(selectPhaseStyle);
   const hasSaveFailed = useTimer((status) => status.hasSaveFailed);
+  const isPreparing = useTimer(({ state }) => state?.phase.kind === 'preparation');
   const isPaused = useIsTimerPaused();
   const pauseToggle = usePauseToggle();
   const ControlGroup = width > height ? Row : Stack;
@@ -38,10 +43,15 @@ export function LandscapeTimer({
       <Touchable
         aria-label={getText(isPaused ? 'timer.running.tapToResume' : 'timer.running.tapToPause')}
         style={StyleSheet.absoluteFill}
+        delayLongPress={LONG_PRESS_MS}
         onPress={pauseToggle.run}
+        onLongPress={onExit}
       />
       <View style={[styles.fill, styles.display]}>
         <LandscapeDisplay plan={plan} />
+        {isPreparing && !isPaused && (
+          <AppText isCentered>{getText('timer.running.landscapeHint')}</AppText>
+        )}
       </View>
       {(isPaused || hasSaveFailed) && (
         <ControlGroup style={styles.controls}>
@@ -62,6 +72,11 @@ export function LandscapeTimer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  display: { pointerEvents: 'none', paddingHorizontal: SPACING.xxxl, paddingVertical: SPACING.xl },
+  display: {
+    pointerEvents: 'none',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxxl,
+    paddingVertical: SPACING.xl,
+  },
   controls: { paddingHorizontal: SPACING.xxxl, paddingBottom: SPACING.lg },
 });

@@ -6,9 +6,11 @@ import { useIsTimerPaused, useTimer } from '@/hooks/timer/useTimer';
 import { formatClock } from '@/lib/domain/common/duration';
 
 // The font's metrics, as shares of its size.
-const DIGIT_WIDTH = 0.66;
+const DIGIT_WIDTH = 0.68;
 const COLON_WIDTH = 0.3;
 const DIGIT_HEIGHT = 0.9;
+// Keeps the digits apart at a distance.
+const LETTER_SPACING = 0.015;
 
 /** The countdown, at the largest size that fits `width` and `maxHeight`. */
 export function ClockDigits({
@@ -24,7 +26,7 @@ export function ClockDigits({
     width / ((text.length - 1) * DIGIT_WIDTH + COLON_WIDTH),
     maxHeight / DIGIT_HEIGHT,
   );
-  const textStyle = getMetricStyle(fontSize);
+  const textStyle = { ...getMetricStyle(fontSize), letterSpacing: fontSize * LETTER_SPACING };
   return (
     <View style={[styles.frame, { width, height: fontSize * DIGIT_HEIGHT }]}>
       <AppText

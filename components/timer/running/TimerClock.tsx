@@ -27,15 +27,27 @@ function SizedClock({ size }: { size: number }): ReactElement {
   const title = usePhaseText(getPhaseTitle);
   const nextText = usePhaseText(getNextPhaseText);
   const isPaused = useIsTimerPaused();
+  const isCircuit = useTimer(({ run }) => run?.plan.stationCount !== undefined);
   const width = size * CONTENT_RATIO;
   return (
     <PhaseRing size={size}>
       <Stack gap="sm" style={{ width }}>
-        <AppText aria-live="polite" variant="phase" color={color} isCentered numberOfLines={2}>
+        <AppText
+          aria-live="polite"
+          variant={isCircuit ? 'metricSmall' : 'phase'}
+          color={color}
+          isCentered
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         <ClockDigits width={width} maxHeight={size} />
-        <AppText color="muted" isCentered numberOfLines={1}>
+        <AppText
+          variant={isCircuit ? 'cardTitle' : 'body'}
+          color="muted"
+          isCentered
+          numberOfLines={1}
+        >
           {isPaused ? getText('common.paused') : nextText}
         </AppText>
       </Stack>

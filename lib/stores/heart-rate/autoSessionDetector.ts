@@ -4,6 +4,7 @@ import {
   writeAutoSession,
 } from '@/lib/db/heart-rate/autoSessions';
 import { writeSample } from '@/lib/db/heart-rate/samples';
+import { createWriteBatcher } from '@/lib/db/heart-rate/writeBatcher';
 import { findRecord } from '@/lib/db/recordTables';
 import { profiles } from '@/lib/db/schema/profile';
 import {
@@ -35,6 +36,7 @@ export async function createAutoSessionDetector({
   services: { clock, createId },
   addCleanup,
 }: UserContext): Promise<AutoSessionDetector> {
+  const queueWrite = createWriteBatcher(database);
   let openSession: AutoSession | null = null;
   let maxHr: number | undefined;
 
@@ -44,13 +46,11 @@ export async function createAutoSessionDetector({
 
   function storeSession(session: AutoSession, sample?: HeartRateSample): void {
     openSession = isAutoSessionOpen(session) ? session : null;
-    database
-      .write(async (db) => {
-        if (session.status === 'discarded') return deleteAutoSession(db, session.id);
-        await writeAutoSession(db, session);
-        if (sample) await writeSample(db, session.id, sample);
-      })
-      .catch(logError);
+    queueWrite(async (db) => {
+      if (session.status === 'discarded') return deleteAutoSession(db, session.id);
+      await writeAutoSession(db, session);
+      if (sample) await writeSample(db, session.id, sample);
+    });
   }
 
   function closeSession(): void {

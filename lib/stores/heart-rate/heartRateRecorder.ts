@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { QueryBuilder } from '@/lib/db/database';
 import { deleteSamples, listSamples, writeSample } from '@/lib/db/heart-rate/samples';
+import { createWriteBatcher } from '@/lib/db/heart-rate/writeBatcher';
 import { createChange, writeChanges } from '@/lib/db/records';
 import { findRecord } from '@/lib/db/recordTables';
 import { buildSeries } from '@/lib/domain/heart-rate/series';
 import { addHeartRate } from '@/lib/domain/heart-rate/sessionHeartRate';
-import { logError } from '@/lib/logError';
 import type { Session } from '@/types/records';
 import type { Unsubscribe } from '@/types/services/core';
 import type { UserContext } from '../userContext';
@@ -33,13 +33,14 @@ export function createHeartRateRecorder(
   { userId, database, services: { clock } }: UserContext,
   strapStore: StoreApi<StrapStatus>,
 ): HeartRateRecorder {
+  const queueWrite = createWriteBatcher(database);
   return {
     startRecording: (sessionId, getOffsetSec) =>
       strapStore.getState().subscribeToReadings(({ bpm, receivedAtMs }) => {
         const offsetSec = getOffsetSec(receivedAtMs);
         if (offsetSec === null) return;
         const sample = { offsetSec: Math.floor(offsetSec), bpm };
-        database.write((db) => writeSample(db, sessionId, sample)).catch(logError);
+        queueWrite((db) => writeSample(db, sessionId, sample));
       }),
 
     async writeSession(db, session, { startOffsetSec = 0, pauseOffsetsSec } = {}) {
