@@ -1,0 +1,37 @@
+import { COMPARISON_EPSILON } from '@/lib/domain/camp/makeWeight';
+import { KG_PER_LB, LB_PER_STONE, type Quantity } from '@/lib/domain/common/weight';
+import type { WeightUnit } from '@/types/records';
+
+export const KG_PER_UNIT: Record<WeightUnit, number> = {
+  kg: 1,
+  lb: KG_PER_LB,
+  st: KG_PER_LB * LB_PER_STONE,
+};
+
+/** Returns a signed change, such as "−0.4". */
+export function getChangeQuantity(changeKg: number, weightUnit: WeightUnit): Quantity {
+  const unit = getDifferenceUnit(weightUnit);
+  const size = Math.abs(changeKg / KG_PER_UNIT[unit]).toFixed(1);
+  const sign = changeKg < 0 ? '−' : '+';
+  return { value: Number(size) === 0 ? size : sign + size, unit };
+}
+
+/** Returns the unsigned distance from a limit. An excess rounds up, so it never shows as 0.0. */
+export function getExcessQuantity(excessKg: number, weightUnit: WeightUnit): Quantity {
+  const unit = getDifferenceUnit(weightUnit);
+  return { value: Math.abs(roundUp(excessKg / KG_PER_UNIT[unit], 1)).toFixed(1), unit };
+}
+
+/** Rounds up, so that a rate above a threshold never shows as the threshold. */
+export function formatRatePercent(weeklyRate: number): string {
+  return Math.abs(roundUp(weeklyRate * 100, 2)).toFixed(2);
+}
+
+// Those who weigh in stone give differences in pounds.
+function getDifferenceUnit(weightUnit: WeightUnit): 'kg' | 'lb' {
+  return weightUnit === 'kg' ? 'kg' : 'lb';
+}
+
+function roundUp(value: number, decimalCount: number): number {
+  return Math.ceil((value - COMPARISON_EPSILON) * 10 ** decimalCount) / 10 ** decimalCount;
+}
