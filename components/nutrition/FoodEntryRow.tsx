@@ -8,15 +8,17 @@ import { getText } from '@/i18n/getText';
 import type { FoodEntry } from '@/types/records';
 import { formatFoodQuantity } from './nutritionText';
 
-export function FoodEntryRow({
-  entry,
-  hidesIcon,
-}: {
+interface FoodEntryRowProps {
   entry: FoodEntry;
   hidesIcon?: boolean;
-}): ReactElement {
+  /** For another user's entry. */
+  isReadOnly?: boolean;
+}
+
+export function FoodEntryRow({ entry, hidesIcon, isReadOnly }: FoodEntryRowProps): ReactElement {
   const navigation = useAppNavigation();
   const quantityText = formatFoodQuantity(entry);
+  const formName = quantityText ? 'FoodAmount' : 'ManualFood';
   return (
     <ListRow
       {...(hidesIcon ? {} : NUTRITION_STYLES.food)}
@@ -32,9 +34,7 @@ export function FoodEntryRow({
           unit={getText('nutrition.units.kcal')}
         />
       }
-      onPress={() =>
-        navigation.navigate(quantityText ? 'FoodAmount' : 'ManualFood', { entryId: entry.id })
-      }
+      onPress={isReadOnly ? undefined : () => navigation.navigate(formName, { entryId: entry.id })}
     />
   );
 }

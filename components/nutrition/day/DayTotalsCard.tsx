@@ -13,18 +13,19 @@ import { MACRO_NAMES, type Macros } from '@/lib/domain/nutrition/macros';
 const RING_SIZE = 126;
 const RING_STROKE_WIDTH = 12;
 
-export function DayTotalsCard({
-  totals,
-  targets,
-}: {
+interface DayTotalsCardProps {
   totals: Macros;
   targets: Macros;
-}): ReactElement {
+  /** For another user's day. */
+  isReadOnly?: boolean;
+}
+
+export function DayTotalsCard({ totals, targets, isReadOnly }: DayTotalsCardProps): ReactElement {
   const navigation = useAppNavigation();
   const remainingKcal = Math.round(targets.kcal) - Math.round(totals.kcal);
   const isOver = remainingKcal < 0;
   return (
-    <Card onPress={() => navigation.navigate('NutritionTargets')}>
+    <Card onPress={isReadOnly ? undefined : () => navigation.navigate('NutritionTargets')}>
       <Row gap="lg">
         <ProgressRing
           fraction={totals.kcal / targets.kcal}
