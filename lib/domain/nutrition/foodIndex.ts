@@ -1,8 +1,14 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
+import MiniSearch, { type Query, type SearchResult } from 'minisearch';
 import type { Food } from './food';
-import { listSearchTerms, listTranspositions } from './searchTerms';
+import {
+  listKeywords,
+  listSearchTerms,
+  listTranspositions,
+  listWords,
+  toSearchTerm,
+} from './searchTerms';
 
-const MIN_TYPO_TERM_LENGTH = 4;
+const MIN_TYPO_WORD_LENGTH = 4;
 
 // Ranking costs, in units of one word of a name that the query does not mention.
 const MODIFIER_COST = 0.5;
@@ -12,12 +18,13 @@ const PRODUCT_COST = 2;
 export interface FoodIndex {
   /** Finds foods that have every word of `query` as a word or a prefix, best first. */
   findMatches(query: string): Food[];
-  /** Allows one typo per word. Failing that, finds foods whose whole name is within `query`. */
+  /** Allows misplaced spaces, then one typo per word, then extra words around a whole name. */
   findSimilar(query: string): Food[];
 }
 
 export function createFoodIndex(foods: readonly Food[]): FoodIndex {
   const namesByFood = foods.map((food) => [food.name, ...food.aliases].map(listSearchTerms));
+  const unspacedNamesByFood = foods.map((food) => [food.name, ...food.aliases].map(removeSpaces));
   const index = new MiniSearch({ fields: ['text'], searchOptions: { combineWith: 'AND' } });
   index.addAll(namesByFood.map((names, id) => ({ id, text: names.flat().join(' ') })));
 
@@ -41,21 +48,6 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       .flatMap(({ id }) => foods[id] ?? []);
   }
 
-  // MiniSearch counts a transposition as two edits, so each one is also searched as a term.
-  function searchWithTypos(queryTerms: string[]): SearchResult[] {
-    return index.search({
-      combineWith: 'AND',
-      queries: queryTerms.map((term) =>
-        term.length < MIN_TYPO_TERM_LENGTH
-          ? { queries: [term], prefix: true }
-          : {
-              combineWith: 'OR',
-              queries: [{ queries: [term], prefix: true, fuzzy: 1 }, ...listTranspositions(term)],
-            },
-      ),
-    });
-  }
-
   function searchContainedNames(queryTerms: string[]): SearchResult[] {
     return index
       .search(queryTerms.join(' '), { combineWith: 'OR' })
@@ -70,13 +62,32 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       return rankResults(index.search(queryTerms.join(' '), { prefix: true }), queryTerms);
     },
     findSimilar(query) {
+      const unspacedQuery = removeSpaces(query);
+      const respacedFoods = foods.filter((_, id) =>
+        unspacedNamesByFood[id]?.includes(unspacedQuery),
+      );
+      if (respacedFoods.length > 0) return respacedFoods;
       const queryTerms = listSearchTerms(query);
-      const results = searchWithTypos(queryTerms);
+      const results = index.search({ queries: listKeywords(query).map(buildTypoQuery) });
       return rankResults(
         results.length > 0 ? results : searchContainedNames(queryTerms),
         queryTerms,
       );
     },
+  };
+}
+
+function removeSpaces(text: string): string {
+  return toSearchTerm(listWords(text).join(''));
+}
+
+/** MiniSearch counts a transposition as two edits, so each one is also searched as a term. */
+function buildTypoQuery(word: string): Query {
+  const termQuery = { queries: [toSearchTerm(word)], prefix: true };
+  if (word.length < MIN_TYPO_WORD_LENGTH) return termQuery;
+  return {
+    combineWith: 'OR',
+    queries: [{ ...termQuery, fuzzy: 1 }, ...listTranspositions(word).map(toSearchTerm)],
   };
 }
 

@@ -8,19 +8,31 @@ const SYNONYMS = new Map([
   ['yoghurt', 'yogurt'],
 ]);
 
-/** Splits `text` into lowercase terms that are the same for a singular and its plural. */
-export function listSearchTerms(text: string): string[] {
-  const terms = text
+/** Splits `text` at spaces and ASCII punctuation into lowercase words without accents. */
+export function listWords(text: string): string[] {
+  return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
     .split(/[\s!-/:-@[-`{-~]+/)
-    .filter((word) => word !== '')
-    .map(stemWord)
-    .map((term) => SYNONYMS.get(term) ?? term);
-  const significantTerms = terms.filter((term) => !STOP_WORDS.has(term));
-  // A lone stop word is a prefix, as "on" is of "onion".
-  return [...new Set(significantTerms.length > 0 ? significantTerms : terms)];
+    .filter((word) => word !== '');
+}
+
+/** Omits stop words. A lone one stays, because it is a prefix, as "on" is of "onion". */
+export function listKeywords(text: string): string[] {
+  const words = listWords(text);
+  const keywords = words.filter((word) => !STOP_WORDS.has(word));
+  return keywords.length > 0 ? keywords : words;
+}
+
+export function listSearchTerms(text: string): string[] {
+  return [...new Set(listKeywords(text).map(toSearchTerm))];
+}
+
+/** Returns the same term for a singular, its plural and their synonyms. */
+export function toSearchTerm(word: string): string {
+  const stem = stemWord(word);
+  return SYNONYMS.get(stem) ?? stem;
 }
 
 /** "berry" and "berries" become "berri"; "cookie" and "cookies" become "cooki". */
@@ -32,10 +44,10 @@ function stemWord(word: string): string {
     .replace(/(.{3})(ie|y)$/, '$1i');
 }
 
-/** Lists `term` with each pair of adjacent letters swapped. */
-export function listTranspositions(term: string): string[] {
+/** Lists `word` with each pair of adjacent letters swapped. */
+export function listTranspositions(word: string): string[] {
   return Array.from(
-    { length: term.length - 1 },
-    (_, index) => `${term.slice(0, index)}${term[index + 1]}${term[index]}${term.slice(index + 2)}`,
+    { length: word.length - 1 },
+    (_, index) => `${word.slice(0, index)}${word[index + 1]}${word[index]}${word.slice(index + 2)}`,
   );
 }
