@@ -133,3 +133,18 @@ test('a template that is saved and edited on Timer starts from Log', async ({ pa
 
   await expect(getVisibleText(page, '15:00 left in total')).toBeVisible();
 });
+
+for (const [tier, zoneCount] of [
+  ['free', 0],
+  ['pro', 1],
+]) {
+  test(`the running timer shows ${zoneCount} live zones on the ${tier} tier`, async ({ page }) => {
+    await launchAsNewUser(page, { tier });
+    await pairStrap(page);
+
+    await pressButton(page, 'Start 3 × 3:00');
+
+    await expect(getGroup(page, 'Heart rate 72 bpm')).toBeVisible();
+    await expect(getVisibleText(page, 'Zone 1')).toHaveCount(zoneCount);
+  });
+}

@@ -101,6 +101,18 @@ describe('a timer session with a strap', () => {
     expect(listGaps(await readSeries(runtime))).toEqual([{ startSec: 60, endSec: 661 }]);
   });
 
+  it('resumes recording after the disk was full', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const runtime = await startTimer();
+
+    runtime.fakes.databaseFiles.controls.setState({ isDiskFull: true });
+    await runSeconds(20);
+    runtime.fakes.databaseFiles.controls.setState({ isDiskFull: false });
+    await runSeconds(160);
+
+    expect(listGaps(await readSeries(runtime))).toEqual([{ startSec: 0, endSec: 20 }]);
+  });
+
   it('keeps the samples of a process that was killed', async () => {
     const killed = await startTimer();
     await sendReadings(killed, 165, 30);
