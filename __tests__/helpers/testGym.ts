@@ -1,5 +1,6 @@
 import { fetchEmails } from '@/dev/account/devServer';
 import { readBody } from '@/lib/api/client';
+import { addLocalDays } from '@/lib/domain/common/dates';
 import { buildBooking } from '@/lib/domain/gym/bookings';
 import { createTestUser } from './testUser';
 
@@ -11,6 +12,21 @@ export function createTestBooking(fields = {}) {
     startAt: '2027-01-12T18:30:00.000Z',
     ...fields,
   });
+}
+
+/** Returns a 12-week camp for 66 kg, with the weigh-in on `fightDate`. */
+export function createSquadCamp(fightDate) {
+  return {
+    id: 'camp',
+    startDate: addLocalDays(fightDate, -84),
+    weighInDate: fightDate,
+    fightDate,
+    targetKg: 66,
+    startKg: 72,
+    phases: [],
+    officialKg: null,
+    result: null,
+  };
 }
 
 export function fetchOverview(user) {

@@ -11,6 +11,8 @@ import { JoinGymScreen } from './membership/JoinGymScreen';
 import { UnsharedWritesScreen } from './membership/UnsharedWritesScreen';
 import { InboxScreen } from './messages/InboxScreen';
 import { ThreadScreen } from './messages/ThreadScreen';
+import { FighterDetailScreen } from './squad/FighterDetailScreen';
+import { FighterSessionScreen } from './squad/FighterSessionScreen';
 import { FormerFighterScreen } from './squad/FormerFighterScreen';
 import { NoteFormScreen } from './squad/NoteFormScreen';
 
@@ -25,6 +27,8 @@ export const GYM_ROUTES: RouteTable<GymParamList> = {
   PersonalBookingForm: { component: PersonalBookingFormScreen, options: MODAL_OPTIONS },
   Inbox: { component: InboxScreen },
   Thread: { component: ThreadScreen },
+  FighterDetail: { component: FighterDetailScreen },
+  FighterSession: { component: FighterSessionScreen },
   FormerFighter: { component: FormerFighterScreen },
   NoteForm: { component: NoteFormScreen, options: MODAL_OPTIONS },
 };

@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ComponentType } from 'react';
@@ -19,6 +20,7 @@ import { CampScreen } from '../camp/CampScreen';
 import { BookingsScreen } from '../gym/bookings/BookingsScreen';
 import { GymScreen } from '../gym/membership/GymScreen';
 import { MessagesScreen } from '../gym/messages/MessagesScreen';
+import { SquadScreen } from '../gym/squad/SquadScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { NutritionScreen } from '../nutrition/NutritionScreen';
 import { RunScreen } from '../roadwork/RunScreen';
@@ -58,6 +60,12 @@ const FIGHTER_TABS: Tab[] = [
   },
 ];
 
+const SQUAD_TAB: Tab = {
+  name: 'Squad',
+  label: getText('gym.squad.title'),
+  icon: Users,
+  component: SquadScreen,
+};
 const BOOKINGS_TAB: Tab = {
   name: 'Bookings',
   label: getText('gym.bookings.title'),
@@ -92,9 +100,9 @@ export function useTabSet(): TabSet {
       tabs: FIGHTER_TABS,
       plusAction: { label: getText('history.log.open'), onPress: openLogSheet },
     };
-  if (role === 'specialist') return { tabs: [messagesTab] };
+  if (role === 'specialist') return { tabs: [SQUAD_TAB, messagesTab] };
   return {
-    tabs: [BOOKINGS_TAB, messagesTab, GYM_TAB],
+    tabs: [SQUAD_TAB, BOOKINGS_TAB, messagesTab, GYM_TAB],
     plusAction: hasGym
       ? {
           label: getText('gym.bookings.new'),

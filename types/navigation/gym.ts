@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/lib/domain/common/dates';
 import type { Occurrence } from '@/lib/domain/gym/bookings';
 import type { Member, Note } from '../gym';
+import type { Session } from '../records';
 
 export type GymParamList = {
   JoinGym: { code: string } | undefined;
@@ -15,6 +16,8 @@ export type GymParamList = {
   PersonalBookingForm: { bookingId: string } | { localDate?: LocalDate };
   Inbox: undefined;
   Thread: { threadId: string };
+  FighterDetail: { fighterId: string };
+  FighterSession: { fighterId: string; session: Session };
   FormerFighter: { gymId: string; fighterId: string; name: string };
   NoteForm: { fighterId: string; note?: Note };
 };

@@ -1,11 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Conversation } from '@/components/gym/messages/Conversation';
 import { getThreadTitle } from '@/components/gym/messages/threadText';
-import { EmptyState } from '@/components/ui/feedback/EmptyState';
-import { Card } from '@/components/ui/layout/Card';
+import { NoAccessCard } from '@/components/gym/NoAccessCard';
 import { ContentFrame } from '@/components/ui/screens/ContentFrame';
 import { DetailHeader } from '@/components/ui/screens/DetailHeader';
 import { SPACING } from '@/constants/layout';
@@ -32,18 +30,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
         width="narrow"
         style={[styles.fill, { paddingBottom: insets.bottom + SPACING.md }]}
       >
-        {thread ? (
-          <Conversation thread={thread} />
-        ) : (
-          <Card>
-            <EmptyState
-              icon={Lock}
-              color="slate"
-              title={getText('gym.noAccess.title')}
-              message={getText('gym.noAccess.message')}
-            />
-          </Card>
-        )}
+        {thread ? <Conversation thread={thread} /> : <NoAccessCard />}
       </ContentFrame>
     </KeyboardAvoidingView>
   );

@@ -104,7 +104,7 @@ function StartButton({ entry, onClose }: BookingSheetProps): ReactElement | null
   return (
     <Button
       icon={Play}
-      label={getText('today.training.start', { setup: formatRounds(setup) })}
+      label={getText('gym.bookings.startTimer', { setup: formatRounds(setup) })}
       onPress={() => {
         onClose();
         void timerStart.run({ type: entry.type, ...setup });

@@ -11,6 +11,11 @@ export interface FighterPath {
   fighterId: string;
 }
 
+export interface SessionPage {
+  sessions: Session[];
+  hasMore: boolean;
+}
+
 export async function pullSquad(
   { api, database, clock }: GymSyncContext,
   gymId: string,
@@ -52,7 +57,7 @@ export async function fetchSessionsBefore(
   api: Api,
   path: FighterPath,
   { id, startAt }: Session,
-): Promise<{ sessions: Session[]; hasMore: boolean }> {
+): Promise<SessionPage> {
   const params = { path, query: { beforeId: id, beforeStartAt: startAt } };
   const { records, hasMore } = await readBody(
     api.GET('/gyms/{gymId}/fighters/{fighterId}/sessions', { params }),

@@ -10,12 +10,11 @@ import (
 )
 
 func (a *API) listSquad(w http.ResponseWriter, r *http.Request, access domain.GymAccess) error {
-	gymID := access.Caller.GymID
-	members, err := a.Store.ListMembers(r.Context(), gymID)
+	members, err := a.Store.ListMembers(r.Context(), access.Caller.GymID)
 	if err != nil {
 		return err
 	}
-	fighters, err := a.Store.ListSquad(r.Context(), gymID, domain.ListPermittedSubjects(domain.CanReadFighter, access.Caller, members))
+	fighters, err := a.Store.ListSquad(r.Context(), domain.ListPermittedSubjects(domain.CanReadFighter, access.Caller, members))
 	if err != nil {
 		return err
 	}

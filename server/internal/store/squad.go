@@ -14,72 +14,70 @@ import (
 
 // SquadFighter holds a fighter's latest figures. The app derives every status from them.
 type SquadFighter struct {
-	ID              string           `json:"id" db:"user_id"`
-	Name            string           `json:"name"`
-	JoinedAt        time.Time        `json:"joinedAt"`
-	SyncedAt        time.Time        `json:"syncedAt"`
-	LastSession     *json.RawMessage `json:"lastSession" db:"last_session"`
-	LatestWeighIn   *json.RawMessage `json:"latestWeighIn" db:"latest_weigh_in"`
-	LatestReadiness *json.RawMessage `json:"latestReadiness" db:"latest_readiness"`
-	Camps           []record.Record  `json:"camps"`
+	ID              string          `json:"id"`
+	Name            string          `json:"name"`
+	JoinedAt        time.Time       `json:"joinedAt"`
+	SyncedAt        time.Time       `json:"syncedAt"`
+	LastSession     json.RawMessage `json:"lastSession"`
+	LatestWeighIn   json.RawMessage `json:"latestWeighIn"`
+	LatestReadiness json.RawMessage `json:"latestReadiness"`
+	Camps           []record.Record `json:"camps"`
 }
 
-// ListSquad returns the figures of fighters, who are members of gymID, in two queries.
-func (s *Store) ListSquad(ctx context.Context, gymID string, fighters []domain.Member) ([]SquadFighter, error) {
-	figuresByID, err := s.selectLatestFigures(ctx, gymID)
-	if err != nil {
-		return nil, wrapError(err, "select squad figures gym_id=%s", gymID)
-	}
-	campsByID, err := s.selectOpenCamps(ctx, gymID)
-	if err != nil {
-		return nil, wrapError(err, "select squad camps gym_id=%s", gymID)
-	}
+// ListSquad returns the figures of fighters in four queries, whose cost does not grow with their history.
+func (s *Store) ListSquad(ctx context.Context, fighters []domain.Member) ([]SquadFighter, error) {
 	squad := make([]SquadFighter, len(fighters))
-	for index, member := range fighters {
-		fighter := figuresByID[member.UserID]
-		fighter.ID, fighter.Name, fighter.JoinedAt, fighter.SyncedAt = member.UserID, member.Name, member.JoinedAt, member.SyncedAt
-		fighter.Camps = append([]record.Record{}, campsByID[member.UserID]...)
-		squad[index] = fighter
+	if len(fighters) == 0 {
+		return squad, nil
 	}
-	return squad, nil
+	userIDs := make([]any, len(fighters))
+	for index, fighter := range fighters {
+		userIDs[index] = fighter.UserID
+	}
+	sessions, sessionErr := s.selectLatestValues(ctx, "sessions", "start_at", "type", userIDs)
+	weighIns, weighInErr := s.selectLatestValues(ctx, "weigh_ins", "measured_at", "kg", userIDs)
+	scores, scoreErr := s.selectLatestValues(ctx, "readiness_days", "local_date", "score", userIDs)
+	camps, campErr := s.selectOpenCamps(ctx, userIDs)
+	for index, fighter := range fighters {
+		id := fighter.UserID
+		squad[index] = SquadFighter{
+			ID: id, Name: fighter.Name, JoinedAt: fighter.JoinedAt, SyncedAt: fighter.SyncedAt,
+			LastSession: sessions[id], LatestWeighIn: weighIns[id], LatestReadiness: scores[id],
+			Camps: append([]record.Record{}, camps[id]...),
+		}
+	}
+	return squad, wrapError(errors.Join(sessionErr, weighInErr, scoreErr, campErr), "select squad fighter_count=%d", len(fighters))
 }
 
-func (s *Store) selectLatestFigures(ctx context.Context, gymID string) (map[string]SquadFighter, error) {
-	var rows []SquadFighter
-	err := s.db.SelectContext(ctx, &rows, `
-		SELECT m.user_id,
-			IF(s.id IS NULL, NULL, JSON_OBJECT('type', s.type, 'localDate', s.local_date)) AS last_session,
-			IF(w.id IS NULL, NULL, JSON_OBJECT('kg', w.kg, 'localDate', w.local_date)) AS latest_weigh_in,
-			IF(r.score IS NULL, NULL, JSON_OBJECT('score', r.score, 'localDate', r.local_date)) AS latest_readiness
-		FROM memberships m`+
-		buildLatestRowJoin("sessions", "s", "start_at")+
-		buildLatestRowJoin("weigh_ins", "w", "measured_at")+
-		buildLatestRowJoin("readiness_days", "r", "local_date")+`
-		WHERE m.gym_id = ? AND m.status = 'active' AND m.role = 'fighter'`, gymID)
-	figuresByID := make(map[string]SquadFighter, len(rows))
+// selectLatestValues returns valueColumn and the local date of each user's latest row, as JSON.
+// The GROUP BY reads one by_time entry per user. A correlated LIMIT 1 is several times slower
+// on MySQL, which prefetches up to 100 rows for each evaluation.
+func (s *Store) selectLatestValues(ctx context.Context, table, timeColumn, valueColumn string, userIDs []any) (map[string]json.RawMessage, error) {
+	var rows []struct {
+		UserID string `db:"user_id"`
+		Value  []byte `db:"value"`
+	}
+	err := s.db.SelectContext(ctx, &rows, fmt.Sprintf(`
+		SELECT r.user_id, JSON_OBJECT('%[3]s', r.%[3]s, 'localDate', r.local_date) AS value
+		FROM (SELECT user_id, MAX(%[2]s) AS latest_time FROM %[1]s FORCE INDEX (by_time)
+			WHERE user_id IN (%[4]s) AND deleted = FALSE GROUP BY user_id, deleted) latest
+		STRAIGHT_JOIN %[1]s r FORCE INDEX (by_time) ON r.user_id = latest.user_id AND r.deleted = FALSE AND r.%[2]s = latest.latest_time
+		WHERE r.%[3]s IS NOT NULL ORDER BY r.id`, table, timeColumn, valueColumn, repeatList("?", len(userIDs))), userIDs...)
+	// Among rows with the same time, the greatest id wins, as it does on the fighter's device.
+	valueByUserID := make(map[string]json.RawMessage, len(rows))
 	for _, row := range rows {
-		figuresByID[row.ID] = row
+		valueByUserID[row.UserID] = row.Value
 	}
-	return figuresByID, err
-}
-
-// buildLatestRowJoin orders by all three columns of the by_time index.
-// Ordered by timeColumn alone, MySQL sorts each fighter's whole history.
-func buildLatestRowJoin(table, alias, timeColumn string) string {
-	return fmt.Sprintf(`
-		LEFT JOIN %[1]s %[2]s ON %[2]s.user_id = m.user_id AND %[2]s.id = (
-			SELECT id FROM %[1]s FORCE INDEX (by_time) WHERE user_id = m.user_id AND deleted = FALSE
-			ORDER BY user_id DESC, deleted DESC, %[3]s DESC LIMIT 1)`, table, alias, timeColumn)
+	return valueByUserID, wrapError(err, "select latest %s", table)
 }
 
 // selectOpenCamps starts from yesterday in UTC, which is still today in some time zones.
-func (s *Store) selectOpenCamps(ctx context.Context, gymID string) (campsByID map[string][]record.Record, err error) {
+func (s *Store) selectOpenCamps(ctx context.Context, userIDs []any) (campsByID map[string][]record.Record, err error) {
 	campType := s.catalog[record.Camp]
 	rows, err := s.db.QueryxContext(ctx, `
-		SELECT c.user_id, c.id, c.`+strings.Join(listColumns(campType), ", c.")+`
-		FROM memberships m JOIN camps c FORCE INDEX (by_time) ON c.user_id = m.user_id AND c.deleted = FALSE AND c.fight_date >= ?
-		WHERE m.gym_id = ? AND m.status = 'active' AND m.role = 'fighter'`,
-		s.now().UTC().AddDate(0, 0, -1).Format(time.DateOnly), gymID)
+		SELECT user_id, id, `+strings.Join(listColumns(campType), ", ")+` FROM camps FORCE INDEX (by_time)
+		WHERE fight_date >= ? AND deleted = FALSE AND user_id IN (`+repeatList("?", len(userIDs))+`)`,
+		append([]any{s.now().UTC().AddDate(0, 0, -1).Format(time.DateOnly)}, userIDs...)...)
 	if err != nil {
 		return nil, err
 	}

@@ -31,11 +31,18 @@ func (s *Store) ListThreads(ctx context.Context, userID, gymID string) ([]domain
 	if err != nil || len(threads) == 0 {
 		return nil, wrapError(err, "select threads user_id=%s", userID)
 	}
-	// The message at last_seq is absent after its sender deletes their account.
+	return threads, s.setLastMessages(ctx, threads)
+}
+
+// setLastMessages does not use last_seq, whose message is absent after its sender deletes their account.
+func (s *Store) setLastMessages(ctx context.Context, threads []domain.ThreadSummary) error {
+	threadIDs := make([]any, len(threads))
+	for index, thread := range threads {
+		threadIDs[index] = thread.ID
+	}
 	lastMessages, err := selectMessages(ctx, s.db, `
-		threads t STRAIGHT_JOIN messages m ON m.thread_id = t.id AND m.seq = (
-			SELECT seq FROM messages FORCE INDEX (PRIMARY) WHERE thread_id = t.id ORDER BY thread_id DESC, seq DESC LIMIT 1)
-		WHERE t.fighter_id = ? OR t.gym_id = ?`, userID, gymID)
+		(SELECT thread_id, MAX(seq) AS seq FROM messages WHERE thread_id IN (`+repeatList("?", len(threadIDs))+`) GROUP BY thread_id) latest
+		STRAIGHT_JOIN messages m ON m.thread_id = latest.thread_id AND m.seq = latest.seq`, threadIDs...)
 	lastMessageByThreadID := make(map[string]*domain.Message, len(lastMessages))
 	for _, message := range lastMessages {
 		lastMessageByThreadID[message.ThreadID] = &message
@@ -43,7 +50,7 @@ func (s *Store) ListThreads(ctx context.Context, userID, gymID string) ([]domain
 	for index := range threads {
 		threads[index].LastMessage = lastMessageByThreadID[threads[index].ID]
 	}
-	return threads, err
+	return err
 }
 
 // MarkThreadRead moves the caller's read position forward to seq, and sets the read receipts of the other side.

@@ -1,0 +1,24 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { MakeWeightBadge } from '@/components/camp/MakeWeightBadge';
+import { OfficialWeightBadge } from '@/components/camp/OfficialWeightBadge';
+import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
+import { getText } from '@/i18n/getText';
+import type { SquadEntry } from '@/lib/domain/gym/squad';
+
+/** The fighter's concern, or else their make-weight status. */
+export function FighterBadge({
+  entry: { concern, makeWeight, camp },
+}: {
+  entry: SquadEntry;
+}): ReactElement | null {
+  if (concern === 'low_readiness')
+    return (
+      <StatusBadge tone="warning" icon={BatteryLow} label={getText('gym.squad.lowReadiness')} />
+    );
+  if (concern === 'inactive')
+    return <StatusBadge tone="muted" icon={Moon} label={getText('gym.squad.inactive')} />;
+  if (makeWeight) return <MakeWeightBadge status={makeWeight.status} />;
+  return camp && <OfficialWeightBadge camp={camp} />;
+}
