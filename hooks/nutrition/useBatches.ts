@@ -10,11 +10,11 @@ import { useQuickSave } from '../data/useRecords';
 import { useServices } from '../runtime/useRuntime';
 import { type Action, useAction } from '../ui/useAction';
 
-export function useBatches(): UseQueryResult<Batch[]> {
+export function useBatches(limit?: number): UseQueryResult<Batch[]> {
   return useDatabaseQuery({
-    queryKey: ['batches'],
+    queryKey: ['batches', limit],
     tables: [batchRecipes, foodEntries],
-    read: listBatches,
+    read: (db) => listBatches(db, limit),
   });
 }
 

@@ -1,14 +1,32 @@
 /** Text that each generated native file must contain. */
 export const REQUIRED_TEXT_BY_FILE: Record<string, string[]> = {
   'ios/Roundbook/Info.plist': [
+    'NSBluetoothAlwaysUsageDescription',
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSSupportsLiveActivities',
     'NSSpeechRecognitionUsageDescription',
     '<string>audio</string>',
+    '<string>bluetooth-central</string>',
+    '<string>location</string>',
     '<string>roundbook</string>',
   ],
-  'ios/Roundbook/Roundbook.entitlements': ['com.apple.developer.applesignin'],
+  'ios/Roundbook/Roundbook.entitlements': [
+    'com.apple.developer.applesignin',
+    'com.apple.security.application-groups',
+  ],
   'android/app/src/main/AndroidManifest.xml': [
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.BLUETOOTH_CONNECT',
+    'android.permission.BLUETOOTH_SCAN',
+    'android.permission.CAMERA',
+    'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
+    'android.permission.FOREGROUND_SERVICE_LOCATION',
+    'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'android.permission.RECORD_AUDIO',
+    'mediaPlayback|connectedDevice',
+    'neverForLocation',
     'android:scheme="roundbook"',
   ],
   'android/gradle.properties': ['android.minSdkVersion=26'],

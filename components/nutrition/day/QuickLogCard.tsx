@@ -7,7 +7,7 @@ import { useWaterProgress } from '@/hooks/nutrition/useWater';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { getText } from '@/i18n/getText';
 import type { LocalDate } from '@/lib/domain/common/dates';
-import { isBatchCurrent } from '@/lib/domain/nutrition/batches';
+import { isBatchCurrent, RECENT_BATCH_COUNT } from '@/lib/domain/nutrition/batches';
 import { BatchRow } from '../batches/BatchRow';
 import { formatLitres, formatWaterTarget } from '../nutritionText';
 import { AddGlassButton } from '../water/AddGlassButton';
@@ -15,7 +15,9 @@ import { AddGlassButton } from '../water/AddGlassButton';
 /** What one tap logs: a portion of each current batch, and a glass of water. */
 export function QuickLogCard({ localDate }: { localDate: LocalDate }): ReactElement {
   const navigation = useAppNavigation();
-  const batches = useBatches().data?.filter((batch) => isBatchCurrent(batch, localDate));
+  const batches = useBatches(RECENT_BATCH_COUNT).data?.filter((batch) =>
+    isBatchCurrent(batch, localDate),
+  );
   const water = useWaterProgress(localDate);
   return (
     <ListCard>

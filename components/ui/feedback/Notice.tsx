@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTint } from '@/constants/colors';
 import { RADIUS, SIZE, SPACING } from '@/constants/layout';
@@ -27,12 +27,16 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  // On the page background a grey tint is invisible, so a neutral notice is a plain card there.
+  const isTinted = useContext(SurfaceContext) === 'card' || tone !== 'muted';
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors.card }]}
     >
-      <Stack style={[styles.content, { backgroundColor: getTint(colors[tone], 'faint') }]}>
+      <Stack
+        style={[styles.content, isTinted && { backgroundColor: getTint(colors[tone], 'faint') }]}
+      >
         <Row>
           <Icon size={SIZE.icon} color={colors[tone]} />
           <Stack gap="none" isFlexible>
@@ -45,7 +49,7 @@ export function Notice({
           </Stack>
         </Row>
         {action && (
-          <SurfaceContext value="background">
+          <SurfaceContext value={isTinted ? 'background' : 'card'}>
             <Button variant="secondary" size="small" {...action} />
           </SurfaceContext>
         )}

@@ -74,6 +74,7 @@ CREATE TABLE `batch_recipes` (
 	`ingredients` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `batch_recipes_by_date` ON `batch_recipes` (`cooked_at`);--> statement-breakpoint
 CREATE TABLE `custom_foods` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

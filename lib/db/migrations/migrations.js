@@ -10,4 +10,4 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 647a3d1d6988
+// 252cf88c3dae

@@ -38,15 +38,19 @@ export const customFoods = sqliteTable('custom_foods', {
   barcode: text(),
 });
 
-export const batchRecipes = sqliteTable('batch_recipes', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  cookedAt: text().notNull(),
-  totalKcal: real().notNull(),
-  ...macroColumns,
-  portionCount: integer().notNull(),
-  ingredients: text({ mode: 'json' }).$type<BatchRecipe['ingredients']>().notNull(),
-});
+export const batchRecipes = sqliteTable(
+  'batch_recipes',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    cookedAt: text().notNull(),
+    totalKcal: real().notNull(),
+    ...macroColumns,
+    portionCount: integer().notNull(),
+    ingredients: text({ mode: 'json' }).$type<BatchRecipe['ingredients']>().notNull(),
+  },
+  (table) => [index('batch_recipes_by_date').on(table.cookedAt)],
+);
 
 export const waterEntries = sqliteTable(
   'water_entries',

@@ -7,6 +7,8 @@ import { type FoodSuggestion, suggestRepeat } from './suggestions';
 
 export const PORTION_COUNT_RANGE: Range = { min: 1, max: 100 };
 export const MAX_INGREDIENT_COUNT = 100;
+/** The Nutrition tab considers this many batches. Batch cooking lists the older ones. */
+export const RECENT_BATCH_COUNT = 8;
 
 export type Ingredient = BatchRecipe['ingredients'][number];
 
