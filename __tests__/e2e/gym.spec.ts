@@ -148,7 +148,7 @@ test('a coach books weekly sparring and cancels one week', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Alex Grant' }).click();
   await page.getByRole('switch', { name: 'Every week' }).click();
   await pressButton(page, 'Save');
-  await pressButton(page, /^Sparring.*1 fighter$/);
+  await pressButton(page, /^Sparring.*Alex\sGrant$/);
   await pressButton(page, 'Cancel booking');
   await pressButton(page, 'This week only');
 

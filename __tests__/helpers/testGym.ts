@@ -29,6 +29,19 @@ export function createSquadCamp(fightDate) {
   };
 }
 
+export function createSquadFighter(fields) {
+  return {
+    name: 'Alex',
+    joinedAt: '2026-06-01T12:00:00Z',
+    syncedAt: '2027-01-11T20:00:00Z',
+    lastSession: { type: 'bag', localDate: '2027-01-11' },
+    latestWeighIn: null,
+    latestReadiness: null,
+    camps: [],
+    ...fields,
+  };
+}
+
 export function fetchOverview(user) {
   return readBody(user.api.GET('/me/gym'));
 }

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { formatRelativeDate, formatTime } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { AgendaCard } from './bookings/AgendaCard';
+import { EnableRemindersRow } from './bookings/reminderPermission';
 
 export function BookedTodayCard(): ReactElement {
   const navigation = useAppNavigation();
@@ -30,6 +31,7 @@ export function BookedTodayCard(): ReactElement {
         }
         onPress={() => navigation.navigate('Schedule')}
       />
+      <EnableRemindersRow entries={entries} />
     </AgendaCard>
   );
 }

@@ -35,6 +35,7 @@ export function FighterPickerField(): ReactElement {
   return (
     <Card
       label={label}
+      style={styles.card}
       accessory={
         fighters.length > 1 && (
           <Button
@@ -92,6 +93,7 @@ function FighterCheckbox({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   checkbox: {
     width: '50%',
     minHeight: SIZE.touchTarget,

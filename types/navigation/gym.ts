@@ -18,7 +18,7 @@ export type GymParamList = {
   Thread: { threadId: string };
   FighterDetail: { fighterId: string };
   FighterSession: { fighterId: string; session: Session };
-  FormerFighter: { gymId: string; fighterId: string; name: string };
+  FormerFighter: { fighterId: string };
   NoteForm: { fighterId: string; note?: Note };
 };
 

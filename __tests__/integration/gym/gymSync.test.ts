@@ -144,6 +144,17 @@ describe('when access ends', () => {
     for (const trace of traces) expect(await dumpCache(phone)).not.toContain(trace);
   });
 
+  it('purges a fighter whom the server refuses to open', async () => {
+    const { gym, fighter, path } = await createGymWithFighter();
+    const phone = await openPhone(gym.coach);
+    phone.fakes.appHost.controls.setState({ isPhoneLocked: true });
+    await gym.removeMember(fighter);
+
+    await expect(phone.runGymTask((context) => pullFighter(context, path))).rejects.toThrow();
+
+    expect(await dumpCache(phone)).not.toContain(fighter.id);
+  });
+
   it('purges the notes of a specialist who is unassigned', async () => {
     const { gym, fighter, path } = await createGymWithFighter();
     const specialist = await gym.addSpecialist([fighter]);

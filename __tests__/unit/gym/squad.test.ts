@@ -1,21 +1,9 @@
 import { describeLastSession, listFigures } from '@/components/gym/squad/squadText';
 import { addLocalDays } from '@/lib/domain/common/dates';
 import { filterSquad, rankSquad } from '@/lib/domain/gym/squad';
-import { createSquadCamp } from '../../helpers/testGym';
+import { createSquadCamp, createSquadFighter } from '../../helpers/testGym';
 
 const TODAY = '2027-01-12';
-
-function createFighter(fields) {
-  return {
-    name: 'Alex',
-    joinedAt: '2026-06-01T12:00:00Z',
-    latestWeighIn: null,
-    latestReadiness: null,
-    camps: [],
-    ...createSessionFields(1),
-    ...fields,
-  };
-}
 
 function createSessionFields(daysAgo) {
   return { lastSession: { type: 'bag', localDate: addLocalDays(TODAY, -daysAgo) } };
@@ -29,7 +17,7 @@ function createCutFields(kg, daysLeft) {
 }
 
 function createEntry(fields) {
-  return rankSquad([createFighter(fields)], TODAY)[0];
+  return rankSquad([createSquadFighter(fields)], TODAY)[0];
 }
 
 const SQUAD = rankSquad(
@@ -40,7 +28,7 @@ const SQUAD = rankSquad(
     { name: 'Low', latestReadiness: { score: 69, localDate: TODAY } },
     { name: 'Behind', ...createCutFields(67, 14) },
     { name: 'Unsafe', ...createCutFields(70, 10), ...createSessionFields(30) },
-  ].map(createFighter),
+  ].map(createSquadFighter),
   TODAY,
 );
 

@@ -9,7 +9,6 @@ import { AwaitingSyncCard, GymGate } from '@/components/gym/GymGate';
 import { NameSearchField } from '@/components/gym/NameSearchField';
 import { buildSquadGrid, buildSquadList } from '@/components/gym/squad/buildSquadList';
 import { EmptySquad } from '@/components/gym/squad/EmptySquad';
-import { SquadAge } from '@/components/gym/squad/SquadAge';
 import { SquadSummary } from '@/components/gym/squad/SquadSummary';
 import { TimerButton } from '@/components/gym/squad/TimerButton';
 import { ChipGroup } from '@/components/ui/controls/ChipGroup';
@@ -68,7 +67,7 @@ export function SquadScreen(): ReactElement {
             <NameSearchField autoFocus value={searchText} onChangeText={setSearchText} />
           </Card>
         ) : (
-          <SquadSummary entries={entries} isWide={isGrid} />
+          <SquadSummary squad={squad} isWide={isGrid} />
         )}
         <ChipGroup
           layout="scroll"
@@ -78,7 +77,6 @@ export function SquadScreen(): ReactElement {
           getLabel={(option) => getText(`gym.squad.filters.${option}`)}
           onChange={setFilter}
         />
-        <SquadAge fetchedAtMs={squad.fetchedAtMs} />
         {matches.length === 0 && <NoMatchesCard onClear={clearFilters} />}
       </>
     );

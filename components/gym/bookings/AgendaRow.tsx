@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/controls/Button';
 import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { SESSION_TYPE_STYLES } from '@/constants/sessionTypes';
-import { useGymRole } from '@/hooks/gym/useGym';
+import { useCurrentGym } from '@/hooks/gym/useGym';
 import { useToday } from '@/hooks/runtime/useClock';
 import { useStartTimer } from '@/hooks/timer/useTimer';
 import { formatRounds, formatTime, joinDetails } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import type { AgendaEntry } from '@/lib/domain/gym/agenda';
+import type { Booking, Member } from '@/types/gym';
 import { UnsentBadge } from '../UnsentBadge';
 import { BookingSheet } from './BookingSheet';
 
@@ -18,7 +19,7 @@ import { BookingSheet } from './BookingSheet';
 export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const timerStart = useStartTimer();
-  const isCoach = useGymRole() === 'coach';
+  const current = useCurrentGym();
   const { type, roundSetup, occurrence } = entry;
   const badge = renderBadge(entry);
   const canStart = entry.localDate === useToday() && !badge;
@@ -31,9 +32,9 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
         subtitle={joinDetails(
           formatTime(entry.startAt),
           entry.venue,
-          isCoach &&
+          current?.membership.role === 'coach' &&
             occurrence &&
-            getText('gym.fighterCount', { count: occurrence.booking.fighterIds.length }),
+            describeFighters(occurrence.booking, current.members),
         )}
         trailing={badge}
         action={
@@ -55,6 +56,13 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
       {isOpen && <BookingSheet entry={entry} onClose={() => setIsOpen(false)} />}
     </>
   );
+}
+
+/** Returns the only fighter's name or the count, with no-break spaces. */
+function describeFighters({ fighterIds }: Booking, members: Member[]): string {
+  const count = fighterIds.length;
+  const onlyFighter = members.find(({ userId }) => count === 1 && userId === fighterIds[0]);
+  return (onlyFighter?.name ?? getText('gym.fighterCount', { count })).replaceAll(' ', '\u00a0');
 }
 
 function renderBadge({ isCancelled, occurrence }: AgendaEntry): ReactElement | undefined {

@@ -12,7 +12,7 @@ import { getText } from '@/i18n/getText';
 import { addLocalDays, type LocalDate } from '@/lib/domain/common/dates';
 import type { AgendaEntry } from '@/lib/domain/gym/agenda';
 import { AgendaCard } from './AgendaCard';
-import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { EnableRemindersRow, RemindersDeniedNotice } from './reminderPermission';
 
 const FOLLOWING_DAY_COUNT = 6;
 const MAX_MONTH_DAYS = 31;
@@ -66,10 +66,9 @@ export function BookingCalendar({ createLabel, onCreate }: BookingCalendarProps)
                   subtitle={selectedEntries.length === 0 ? getText('gym.bookings.none') : undefined}
                   onPress={() => onCreate(selectedDate)}
                 />
+                <EnableRemindersRow entries={entries} />
               </AgendaCard>
-              {entries.some((entry) => entry.reminderMin.length > 0) && (
-                <ReminderPermissionNotice />
-              )}
+              {entries.length > 0 && <RemindersDeniedNotice />}
               {followingDates.map((localDate) => (
                 <AgendaCard
                   key={localDate}

@@ -7,7 +7,7 @@ import { getText } from '@/i18n/getText';
 import type { CurrentGym } from '@/types/gym';
 
 export function FormerFightersCard({
-  current: { gym, formerFighters },
+  current: { formerFighters },
 }: {
   current: CurrentGym;
 }): ReactElement | null {
@@ -20,9 +20,7 @@ export function FormerFightersCard({
           key={id}
           icon={NotebookPen}
           title={name}
-          onPress={() =>
-            navigation.navigate('FormerFighter', { gymId: gym.id, fighterId: id, name })
-          }
+          onPress={() => navigation.navigate('FormerFighter', { fighterId: id })}
         />
       ))}
     </ListCard>

@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Stack';
 import { Metric } from '@/components/ui/text/Metric';
+import { SPACING } from '@/constants/layout';
 import { useUpcomingAgenda } from '@/hooks/gym/useAgenda';
 import { useGymRole } from '@/hooks/gym/useGym';
+import type { Squad } from '@/hooks/gym/useSquad';
 import { useCurrentMinuteMs, useToday } from '@/hooks/runtime/useClock';
 import { formatRelativeDate, formatTime } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
-import { filterSquad, type SquadEntry } from '@/lib/domain/gym/squad';
+import { filterSquad } from '@/lib/domain/gym/squad';
+import { SquadAge } from './SquadAge';
 
 export function SquadSummary({
-  entries,
+  squad: { entries, fetchedAtMs },
   isWide,
 }: {
-  entries: SquadEntry[];
+  squad: Squad;
   isWide: boolean;
 }): ReactElement {
   const isCoach = useGymRole() === 'coach';
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row justify="space-between" gap="xs" wraps>
         <Metric
           label={getText('gym.squad.filters.attention')}
@@ -35,6 +39,7 @@ export function SquadSummary({
         />
         {isWide && isCoach && <NextBookingMetric />}
       </Row>
+      <SquadAge fetchedAtMs={fetchedAtMs} />
     </Card>
   );
 }
@@ -59,3 +64,7 @@ function NextBookingMetric(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingBottom: SPACING.md },
+});

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { logUnexpectedError } from '@/lib/api/errors';
+import { hasErrorCode, logUnexpectedError } from '@/lib/api/errors';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import type { SyncChannel } from '@/lib/sync/channel';
-import type { GymTaskRunner } from '@/lib/sync/gym/context';
+import type { GymTask, GymTaskRunner } from '@/lib/sync/gym/context';
 import { createGymChannel } from '@/lib/sync/gym/gymChannel';
 import { pullOverview } from '@/lib/sync/gym/pullOverview';
 import { createRetryLoop } from '@/lib/sync/retryLoop';
@@ -24,11 +24,10 @@ export interface GymRuntime {
 
 export async function createGymRuntime(context: UserContext): Promise<GymRuntime> {
   const enqueueTask = createTaskQueue();
-  const runGymTask: GymTaskRunner = (task) =>
-    enqueueTask(() => task({ ...context, clock: context.services.clock }));
+  const syncContext = { ...context, clock: context.services.clock };
   const refreshLoop = createRetryLoop(async () => {
     try {
-      await runGymTask(pullOverview);
+      await enqueueTask(() => pullOverview(syncContext));
       return true;
     } catch (error) {
       logUnexpectedError(error);
@@ -36,6 +35,16 @@ export async function createGymRuntime(context: UserContext): Promise<GymRuntime
     }
   });
   context.addCleanup(refreshLoop.stopLoop);
+
+  async function runGymTask(task: GymTask): Promise<void> {
+    try {
+      await enqueueTask(() => task(syncContext));
+    } catch (error) {
+      // A refusal means that access has ended, so the refresh purges the cached copy.
+      if (hasErrorCode(error, 'gym_access_denied')) await refreshLoop.requestAttempt();
+      throw error;
+    }
+  }
 
   const gymStore = await createGymStore(context);
   startLiveUpdates(context, gymStore, refreshLoop.requestAttempt);

@@ -13,6 +13,7 @@ const (
 	EmailBookingCreated   EmailKind = "booking_created"
 	EmailBookingChanged   EmailKind = "booking_changed"
 	EmailBookingCancelled EmailKind = "booking_cancelled"
+	EmailBookingReplaced  EmailKind = "booking_replaced" // A cancellation whose start another booking covers.
 	EmailBookingReminder  EmailKind = "booking_reminder"
 	EmailUnreadMessage    EmailKind = "unread_message"
 )

@@ -12,6 +12,7 @@ var subjectPrefixes = map[domain.EmailKind]string{
 	domain.EmailBookingCreated:   "Booked",
 	domain.EmailBookingChanged:   "Changed",
 	domain.EmailBookingCancelled: "Cancelled",
+	domain.EmailBookingReplaced:  "Updated",
 	domain.EmailBookingReminder:  "Reminder",
 }
 
@@ -24,6 +25,9 @@ func NewBookingMessage(email domain.ScheduledEmail, booking domain.Booking, gymN
 	paragraphs := describeBooking(session, booking, hasLaterStart)
 	if email.Kind == domain.EmailBookingCancelled {
 		paragraphs = describeCancellation(session, booking, hasLaterStart)
+	}
+	if email.Kind == domain.EmailBookingReplaced {
+		paragraphs = []string{session + ", has been replaced by another booking at the same time.", "The attachment removes the old one from your calendar."}
 	}
 	return Message{
 		Subject:    fmt.Sprintf("%s: %s, %s", subjectPrefixes[email.Kind], formatSessionType(booking.Type), start.Format("Mon 2 Jan at 15:04")),

@@ -7,6 +7,8 @@ import (
 	"unicode/utf8"
 
 	"github.com/stretchr/testify/require"
+
+	"roundbook/server/test/testserver"
 )
 
 func (f fixture) getLatestCalendar() string {
@@ -43,6 +45,17 @@ func TestAddingAFighterNotifiesOnlyThatFighter(t *testing.T) {
 
 	require.Len(t, f.listEmails(""), 1)
 	require.Len(t, f.Server.Mail.ListMessages(addedFighter.Email), 1)
+}
+
+func TestReplacedWeekIsNotAnnouncedAsCancelled(t *testing.T) {
+	f := createFixture(t)
+	f.saveBooking(object{"weekCount": nil})
+	f.Owner.Send("PUT", f.Path+"/bookings/replacement", testserver.NewBooking(object{"fighterIds": []string{f.fighter.UserID}}))
+
+	f.saveBooking(object{"weekCount": nil, "skippedWeeks": []int{0}, "updatedAt": 2})
+
+	require.Empty(t, f.listEmails("Cancelled"))
+	require.Len(t, f.listEmails("Updated"), 1)
 }
 
 func TestUndoneCancellationIsNotSent(t *testing.T) {

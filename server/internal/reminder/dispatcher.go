@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"roundbook/server/internal/domain"
@@ -68,6 +69,16 @@ func (d Dispatcher) sendBookingEmail(ctx context.Context, email domain.Scheduled
 	isCancellation := email.Kind == domain.EmailBookingCancelled
 	if booking.IsBooked(email.UserID, email.ExpiresAt) == isCancellation {
 		return nil
+	}
+	if isCancellation {
+		// Editing some weeks of a weekly booking cancels them and adds another booking.
+		bookings, err := d.Store.ListBookings(ctx, email.GymID, d.Now())
+		if err != nil {
+			return err
+		}
+		if slices.ContainsFunc(bookings, func(other domain.Booking) bool { return other.IsBooked(email.UserID, email.ExpiresAt) }) {
+			email.Kind = domain.EmailBookingReplaced
+		}
 	}
 	return d.sendEmail(ctx, email, func(gymName string) mail.Message { return mail.NewBookingMessage(email, booking, gymName, d.Now()) })
 }
