@@ -1,14 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
+import { EmptyDay } from '@/components/history/EmptyDay';
 import { EmptyTimeline } from '@/components/history/EmptyTimeline';
 import { FilterSheet } from '@/components/history/FilterSheet';
+import { HistoryActions, type HistoryView } from '@/components/history/HistoryActions';
+import { SessionCalendar } from '@/components/history/SessionCalendar';
 import { SessionPane } from '@/components/history/SessionPane';
 import { TimelineDayCard } from '@/components/history/TimelineDayCard';
 import { WeeklyLoadCard } from '@/components/trends/WeeklyLoadCard';
 import { ChipGroup } from '@/components/ui/controls/ChipGroup';
-import { IconButton } from '@/components/ui/controls/IconButton';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Card } from '@/components/ui/layout/Card';
@@ -29,25 +29,39 @@ export function HistoryScreen(): ReactElement {
   const isTablet = useIsTablet();
   const today = useToday();
   const [filter, setFilter] = useState(DEFAULT_TIMELINE_FILTER);
-  const [isSearching, setIsSearching] = useState(false);
+  const [view, setView] = useState<HistoryView>('list');
+  const [calendarDate, setCalendarDate] = useState(today);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const sessionCount = useSessionCount().data ?? 0;
-  const timeline = useTimeline(filter);
+  const timeline = useTimeline(
+    view === 'calendar'
+      ? { ...filter, dateRange: { startDate: calendarDate, endDate: calendarDate } }
+      : filter,
+  );
 
   const days = timeline.data ?? [];
   const sessions = days
     .flatMap((day) => day.entries)
     .flatMap((entry) => (entry.type === 'session' ? entry.record : []));
   const selectedSession = sessions.find((session) => session.id === selectedId) ?? sessions[0];
-  const updateFilter = (fields: Partial<TimelineFilter>): void =>
-    setFilter({ ...filter, ...fields });
   const selectSession = (sessionId: string): void =>
     isTablet ? setSelectedId(sessionId) : navigation.navigate('SessionDetail', { sessionId });
 
-  function toggleSearch(): void {
-    setIsSearching(!isSearching);
-    updateFilter({ searchText: '' });
+  function updateFilter(fields: Partial<TimelineFilter>): void {
+    setFilter({ ...filter, ...fields });
+    // The calendar shows one day, so a date range needs the list.
+    if (fields.dateRange && view === 'calendar') setView('list');
+  }
+
+  function selectView(nextView: HistoryView): void {
+    setView(nextView);
+    setCalendarDate(today);
+    setFilter({
+      ...filter,
+      searchText: '',
+      dateRange: nextView === 'calendar' ? null : filter.dateRange,
+    });
   }
 
   return (
@@ -55,24 +69,12 @@ export function HistoryScreen(): ReactElement {
       title={getText('history.title')}
       caption={getText('history.sessionCount', { count: sessionCount })}
       actions={
-        <>
-          <IconButton
-            variant="header"
-            icon={isSearching ? X : Search}
-            label={getText(isSearching ? 'history.closeSearch' : 'common.search')}
-            onPress={toggleSearch}
-          />
-          <IconButton
-            variant="header"
-            icon={SlidersHorizontal}
-            label={getText('history.filters.title')}
-            badgeCount={
-              [filter.dateRange, filter.includesMeals, filter.includesWeighIns].filter(Boolean)
-                .length
-            }
-            onPress={() => setIsFilterOpen(true)}
-          />
-        </>
+        <HistoryActions
+          view={view}
+          filter={filter}
+          onSelectView={selectView}
+          onOpenFilter={() => setIsFilterOpen(true)}
+        />
       }
       list={{
         items: days,
@@ -89,7 +91,15 @@ export function HistoryScreen(): ReactElement {
         ) : undefined
       }
     >
-      {isSearching ? (
+      {view === 'list' && <WeeklyLoadCard />}
+      {view === 'calendar' && (
+        <SessionCalendar
+          selectedDate={calendarDate}
+          sessionType={filter.sessionType}
+          onSelect={setCalendarDate}
+        />
+      )}
+      {view === 'search' && (
         <Card>
           <TextField
             autoFocus
@@ -101,8 +111,6 @@ export function HistoryScreen(): ReactElement {
             onChangeText={(searchText) => updateFilter({ searchText })}
           />
         </Card>
-      ) : (
-        <WeeklyLoadCard />
       )}
       <ChipGroup
         label={getText('history.filters.type')}
@@ -114,12 +122,15 @@ export function HistoryScreen(): ReactElement {
       />
       <QueryView query={timeline}>
         {() =>
-          days.length === 0 && (
+          days.length === 0 &&
+          (view === 'calendar' ? (
+            <EmptyDay localDate={calendarDate} today={today} sessionType={filter.sessionType} />
+          ) : (
             <EmptyTimeline
               hasSessions={sessionCount > 0}
               onClearFilter={() => setFilter(DEFAULT_TIMELINE_FILTER)}
             />
-          )
+          ))
         }
       </QueryView>
       {isFilterOpen && (

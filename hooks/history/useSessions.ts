@@ -2,11 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getText } from '@/i18n/getText';
 import {
   getTrainingTotals,
+  listMonthSessions,
   listRecentSessions,
   type TrainingTotals,
 } from '@/lib/db/history/sessions';
 import type { DateRange } from '@/lib/db/history/timeline';
 import { sessions } from '@/lib/db/schema/sessions';
+import type { LocalDate } from '@/lib/domain/common/dates';
 import { repeatSession } from '@/lib/domain/session/session';
 import type { Session } from '@/types/records';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
@@ -35,6 +37,17 @@ export function useTrainingTotals(range: DateRange): UseQueryResult<TrainingTota
     queryKey: ['trainingTotals', range],
     tables: [sessions],
     read: (db) => getTrainingTotals(db, range),
+  });
+}
+
+export function useMonthSessions(
+  localDate: LocalDate,
+): UseQueryResult<Pick<Session, 'localDate' | 'type'>[]> {
+  const month = localDate.slice(0, 7);
+  return useDatabaseQuery({
+    queryKey: ['monthSessions', month],
+    tables: [sessions],
+    read: (db) => listMonthSessions(db, month),
   });
 }
 

@@ -40,3 +40,15 @@ export async function getTrainingTotals(
     .where(between(sessions.localDate, startDate, endDate));
   return totals as TrainingTotals;
 }
+
+/** `month` is YYYY-MM. */
+export function listMonthSessions(
+  db: QueryBuilder,
+  month: string,
+): Promise<Pick<Session, 'localDate' | 'type'>[]> {
+  return db
+    .select({ localDate: sessions.localDate, type: sessions.type })
+    .from(sessions)
+    .where(between(sessions.localDate, `${month}-01`, `${month}-31`))
+    .orderBy(sessions.localDate, sessions.startAt);
+}
