@@ -1,8 +1,15 @@
-import type { TransferServices } from '@/types/services/transfer';
 import type { CoreFakes } from '../core/coreFakes';
+import { createFakeFilePicker } from './filePicker.fake';
+import { createFakeFileSharing, type FakeFileSharing } from './fileSharing.fake';
+import type { TransferServices } from '@/types/services/transfer';
 
-export type TransferFakes = TransferServices;
+export interface TransferFakes extends TransferServices {
+  fileSharing: FakeFileSharing;
+}
 
-export function createTransferFakes(_core: CoreFakes): TransferFakes {
-  return {};
+export function createTransferFakes({ databaseFiles }: CoreFakes): TransferFakes {
+  return {
+    filePicker: createFakeFilePicker(),
+    fileSharing: createFakeFileSharing(() => databaseFiles.controls.getState().isDiskFull),
+  };
 }

@@ -1,1 +1,4 @@
-export type TransferParamList = Record<never, never>;
+export type TransferParamList = {
+  Export: undefined;
+  Import: undefined;
+};

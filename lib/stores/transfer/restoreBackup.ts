@@ -1,0 +1,83 @@
+import { sessions } from '@/lib/db/schema/sessions';
+import type { RecordCounts } from '@/lib/db/transfer/exportQueries';
+import {
+  compareRecords,
+  type RestoreStatus,
+  writeRestoredRecords,
+} from '@/lib/db/transfer/restoreRecords';
+import type { InputFile } from '@/types/services/transfer';
+import type { UserContext } from '../userContext';
+import { readBackupBatches } from './readFile';
+import { reportProgress, type TransferTask } from './transferTask';
+
+type RestoreContext = Pick<UserContext, 'database' | 'userId'>;
+
+export interface RestoreOptions {
+  restoresDeleted: boolean;
+  /** Applies to the profile of another account. */
+  replacesProfile: boolean;
+}
+
+export interface RestorePreview {
+  countByStatus: Record<RestoreStatus, number>;
+  /** Counts the missing and newer records. */
+  countByType: Partial<RecordCounts>;
+  defaultOptions: RestoreOptions;
+}
+
+/** Validates the whole of `file` and compares it with the database. Writes nothing. */
+export async function previewRestore(
+  { database, userId }: RestoreContext,
+  file: InputFile,
+  task: TransferTask,
+): Promise<RestorePreview> {
+  const countByStatus = { missing: 0, newer: 0, current: 0, deleted: 0, other_profile: 0 };
+  const countByType: Partial<RecordCounts> = {};
+  for (const { records, fraction } of readBackupBatches(file)) {
+    for (const { type, status } of await database.read((db) =>
+      compareRecords(db, userId, records),
+    )) {
+      countByStatus[status]++;
+      if (status === 'missing' || status === 'newer')
+        countByType[type] = (countByType[type] ?? 0) + 1;
+    }
+    reportProgress(task, fraction);
+  }
+  const sessionCount = await database.read(async (db) => db.$count(sessions));
+  return {
+    countByStatus,
+    countByType,
+    defaultOptions: { restoresDeleted: false, replacesProfile: sessionCount === 0 },
+  };
+}
+
+export function listRestoredStatuses({
+  restoresDeleted,
+  replacesProfile,
+}: RestoreOptions): RestoreStatus[] {
+  const statuses: RestoreStatus[] = ['missing', 'newer'];
+  if (restoresDeleted) statuses.push('deleted');
+  if (replacesProfile) statuses.push('other_profile');
+  return statuses;
+}
+
+/** Restores `file` in one transaction and returns the number of records written. */
+export function restoreBackup(
+  { database, userId }: RestoreContext,
+  file: InputFile,
+  options: RestoreOptions,
+  task: TransferTask,
+): Promise<number> {
+  const statuses = listRestoredStatuses(options);
+  return database.write(async (db) => {
+    let restoredCount = 0;
+    for (const { records, fraction } of readBackupBatches(file)) {
+      const compared = await compareRecords(db, userId, records);
+      const restored = compared.filter((record) => statuses.includes(record.status));
+      await writeRestoredRecords(db, restored);
+      restoredCount += restored.length;
+      reportProgress(task, fraction);
+    }
+    return restoredCount;
+  });
+}
