@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { SettingsButton } from '@/components/account/SettingsButton';
-import { UpgradeBanner } from '@/components/account/UpgradeBanner';
-import { BookedTodayCard } from '@/components/gym/BookedTodayCard';
 import { MessagesButton } from '@/components/gym/MessagesButton';
-import { AutoSessionCard } from '@/components/heart-rate/AutoSessionCard';
-import { WaterCard } from '@/components/nutrition/WaterCard';
-import { TrainingCard } from '@/components/today/TrainingCard';
-import { Columns } from '@/components/ui/layout/Columns';
+import { TodayCards } from '@/components/today/TodayCards';
+import { QueryView } from '@/components/ui/feedback/QueryView';
+import { useCampOverview } from '@/hooks/camp/useCamps';
+import { useHealthImport } from '@/hooks/readiness/useHealthImport';
+import { useScoreUpdateAfterSync } from '@/hooks/readiness/useReadiness';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useClockValue, useToday } from '@/hooks/runtime/useClock';
@@ -19,6 +18,11 @@ export function TodayScreen(): ReactElement {
   const { name } = useProfile();
   const today = useToday();
   const dayPeriod = useClockValue(getDayPeriod);
+  const query = useCampOverview();
+
+  // Today is the first tab and stays mounted, so these run behind every other screen too.
+  useHealthImport();
+  useScoreUpdateAfterSync();
   return (
     <TabScreen
       caption={formatDate(today, 'long')}
@@ -30,21 +34,7 @@ export function TodayScreen(): ReactElement {
         </>
       }
     >
-      <Columns
-        first={
-          <>
-            <AutoSessionCard />
-            <TrainingCard />
-          </>
-        }
-        second={
-          <>
-            <WaterCard />
-            <BookedTodayCard />
-            <UpgradeBanner />
-          </>
-        }
-      />
+      <QueryView query={query}>{(overview) => <TodayCards {...overview} />}</QueryView>
     </TabScreen>
   );
 }

@@ -1,8 +1,6 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
 import { Card } from '@/components/ui/layout/Card';
 import { Row, Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
@@ -20,6 +18,7 @@ import { formatCampProgress, formatCampWeight, formatOpponent } from './campText
 import { MakeWeightBadge } from './MakeWeightBadge';
 import { OfficialWeightBadge } from './OfficialWeightBadge';
 import { PhaseBar } from './phases/PhaseBar';
+import { ResultBadge } from './record/ResultBadge';
 
 interface CampCountdownCardProps {
   /** A planned or active camp. */
@@ -49,9 +48,7 @@ export function CampCountdownCard({
       label={getText('camp.countdown.label')}
       accessory={
         <Row gap="xs">
-          {getCampStatus(camp, today) === 'planned' && (
-            <StatusBadge label={getText('camp.planned')} tone="muted" icon={CalendarClock} />
-          )}
+          {getCampStatus(camp, today) === 'planned' && <ResultBadge camp={camp} />}
           {summary ? (
             <MakeWeightBadge status={summary.status} />
           ) : (

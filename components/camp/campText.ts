@@ -1,3 +1,5 @@
+import { formatDate } from '@/i18n/format';
+import type { CampPhase } from '@/lib/domain/camp/phases';
 import { getText } from '@/i18n/getText';
 import { countCampWeeks, getCampStatus, getCampWeekNumber } from '@/lib/domain/camp/camp';
 import { findWeightClass } from '@/lib/domain/camp/weightClasses';
@@ -23,4 +25,8 @@ export function formatCampProgress(camp: Camp, today: LocalDate): string {
     week: getCampWeekNumber(camp, today),
     total: countCampWeeks(camp),
   });
+}
+
+export function formatPhaseDates({ startDate, endDate }: CampPhase): string {
+  return getText('camp.phases.dates', { start: formatDate(startDate), end: formatDate(endDate) });
 }

@@ -1,6 +1,6 @@
 import { getText } from '@/i18n/getText';
 import { formatHours } from '@/lib/domain/common/duration';
-import type { Quantity } from '@/lib/domain/common/weight';
+import { formatQuantity, type Quantity } from '@/lib/domain/common/weight';
 import { hasMeasurement } from '@/lib/domain/readiness/readinessDay';
 import type { Measurement } from '@/lib/domain/readiness/score';
 import type { Readiness } from '@/types/records';
@@ -10,6 +10,10 @@ export function getMeasurementQuantity(measurement: Measurement, value: number):
     value: measurement === 'sleepMin' ? formatHours(value * 60) : String(Math.round(value)),
     unit: getText(`camp.readiness.units.${measurement}`),
   };
+}
+
+export function formatMeasurement(measurement: Measurement, value: number): string {
+  return formatQuantity(getMeasurementQuantity(measurement, value));
 }
 
 /** Says why `day` has no score. */

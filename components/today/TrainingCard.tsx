@@ -4,10 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { TrainingTotalsRow } from '@/components/history/TrainingTotalsRow';
 import { Button } from '@/components/ui/controls/Button';
-import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { IconTile } from '@/components/ui/layout/IconTile';
+import { AppText } from '@/components/ui/text/AppText';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { Card } from '@/components/ui/layout/Card';
-import { Row } from '@/components/ui/layout/Stack';
+import { Row, Stack } from '@/components/ui/layout/Stack';
 import { useLocalValue } from '@/hooks/data/useLocalValue';
 import { useOpenLogSheet } from '@/hooks/history/useOpenLogSheet';
 import { useSessionCount, useTrainingTotals } from '@/hooks/history/useSessions';
@@ -17,6 +18,8 @@ import { formatRounds } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { TIMER_SETTINGS } from '@/lib/db/timer/timerValues';
 import { getWeekStart } from '@/lib/domain/common/dates';
+
+const FIRST_USE_TILE_SIZE = 60;
 
 /** This week's totals, the last timer setup and quick log. */
 export function TrainingCard(): ReactElement {
@@ -29,11 +32,15 @@ export function TrainingCard(): ReactElement {
   return (
     <Card label={isFirstUse ? undefined : getText('today.training.title')}>
       {isFirstUse ? (
-        <EmptyState
-          icon={BellRing}
-          title={getText('today.training.emptyTitle')}
-          message={getText('today.training.emptyMessage')}
-        />
+        <Row gap="lg">
+          <IconTile icon={BellRing} color="red" size={FIRST_USE_TILE_SIZE} />
+          <Stack gap="none" isFlexible>
+            <AppText role="heading" variant="metricSmall">
+              {getText('today.training.emptyTitle')}
+            </AppText>
+            <AppText color="muted">{getText('today.training.emptyMessage')}</AppText>
+          </Stack>
+        </Row>
       ) : (
         <QueryView query={totalsQuery}>
           {(totals) => <TrainingTotalsRow totals={totals} />}

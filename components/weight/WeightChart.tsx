@@ -4,10 +4,9 @@ import { CartesianChart } from '@/components/charts/CartesianChart';
 import { DotMark, LineMark, ThresholdMark } from '@/components/charts/marks';
 import { AppText } from '@/components/ui/text/AppText';
 import { useToday } from '@/hooks/runtime/useClock';
-import { formatDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import type { LocalDate } from '@/lib/domain/common/dates';
-import { formatWeight, formatWeightLimit } from '@/lib/domain/common/weight';
+import { formatWeightLimit } from '@/lib/domain/common/weight';
 import {
   calculateWeightTrend,
   type DatedWeight,
@@ -19,7 +18,7 @@ import {
 import type { WeighIn, WeightUnit } from '@/types/records';
 
 import { listDateTicks } from './dateTicks';
-import { KG_PER_UNIT } from './weightText';
+import { describeWeighIns, KG_PER_UNIT } from './weightText';
 
 const Y_PADDING_KG = 0.5;
 const X_PADDING_RATIO = 0.02;
@@ -47,9 +46,8 @@ export function WeightChart({
   const visible = sortWeighIns(
     weighIns.filter(({ localDate }) => localDate >= startDate && localDate <= endDate),
   );
-  const [first, latest] = [visible[0], visible.at(-1)];
-  if (!first || !latest)
-    return <AppText color="muted">{getText('camp.weight.noneInPeriod')}</AppText>;
+  const latest = visible.at(-1);
+  if (!latest) return <AppText color="muted">{getText('camp.weight.noneInPeriod')}</AppText>;
 
   const points = visible.map(toWeightPoint);
   const projectedPoints = [latest, ...projection].map(toWeightPoint);
@@ -62,13 +60,7 @@ export function WeightChart({
 
   return (
     <CartesianChart
-      summary={getText('camp.weight.chartSummary', {
-        count: visible.length,
-        first: formatWeight(first.kg, weightUnit),
-        firstDate: formatDate(first.localDate),
-        latest: formatWeight(latest.kg, weightUnit),
-        latestDate: formatDate(latest.localDate),
-      })}
+      summary={describeWeighIns(visible, weightUnit)}
       xRange={{ min: startDay - paddingDays, max: endDay }}
       yRange={{
         min: convertKg(Math.min(...valuesKg) - Y_PADDING_KG),

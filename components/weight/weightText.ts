@@ -1,6 +1,8 @@
+import { formatDate } from '@/i18n/format';
+import { getText } from '@/i18n/getText';
 import { COMPARISON_EPSILON } from '@/lib/domain/camp/makeWeight';
-import { KG_PER_LB, LB_PER_STONE, type Quantity } from '@/lib/domain/common/weight';
-import type { WeightUnit } from '@/types/records';
+import { formatWeight, KG_PER_LB, LB_PER_STONE, type Quantity } from '@/lib/domain/common/weight';
+import type { WeighIn, WeightUnit } from '@/types/records';
 
 export const KG_PER_UNIT: Record<WeightUnit, number> = {
   kg: 1,
@@ -25,6 +27,19 @@ export function getExcessQuantity(excessKg: number, weightUnit: WeightUnit): Qua
 /** Rounds up, so that a rate above a threshold never shows as the threshold. */
 export function formatRatePercent(weeklyRate: number): string {
   return Math.abs(roundUp(weeklyRate * 100, 2)).toFixed(2);
+}
+
+/** Returns a chart's text for screen readers. `weighIns` is oldest first. */
+export function describeWeighIns(weighIns: readonly WeighIn[], weightUnit: WeightUnit): string {
+  const [first, latest] = [weighIns[0], weighIns.at(-1)];
+  if (!first || !latest) return getText('camp.weight.noneInPeriod');
+  return getText('camp.weight.chartSummary', {
+    count: weighIns.length,
+    first: formatWeight(first.kg, weightUnit),
+    firstDate: formatDate(first.localDate),
+    latest: formatWeight(latest.kg, weightUnit),
+    latestDate: formatDate(latest.localDate),
+  });
 }
 
 // Those who weigh in stone give differences in pounds.

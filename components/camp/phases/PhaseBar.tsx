@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/charts/ProgressBar';
 import { Row, Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
 import { useToday } from '@/hooks/runtime/useClock';
-import { type CampPhase, countPhaseDays } from '@/lib/domain/camp/phases';
+import { type CampPhase, countPhaseDays, isPhaseCurrent } from '@/lib/domain/camp/phases';
 import { countDaysBetween } from '@/lib/domain/common/dates';
 
 /** One bar for each phase, as wide as its share of the camp and filled up to today. */
@@ -16,7 +16,7 @@ export function PhaseBar({ phases }: { phases: readonly CampPhase[] }): ReactEle
     <Row gap="xs" align="flex-start">
       {phases.map((phase) => {
         const dayCount = countPhaseDays(phase);
-        const isCurrent = phase.startDate <= today && today <= phase.endDate;
+        const isCurrent = isPhaseCurrent(phase, today);
         return (
           <Stack key={phase.startDate} gap="xs" style={[styles.phase, { flexGrow: dayCount }]}>
             <ProgressBar

@@ -1,5 +1,7 @@
 import type { CampServices } from '@/types/services/camp';
 
+import { createHealthStore } from './healthStore';
+
 export function createCampServices(): CampServices {
-  return {};
+  return { healthStore: createHealthStore() };
 }

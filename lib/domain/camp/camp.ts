@@ -5,6 +5,8 @@ import { countDaysBetween, type LocalDate } from '../common/dates';
 export const DAYS_PER_WEEK = 7;
 export const FIGHT_RESULTS = ['win', 'loss', 'draw', 'no_contest'] as const;
 
+const RESULT_PROMPT_DAYS = 14;
+
 export type CampStatus = 'planned' | 'active' | 'done';
 export type FightResult = NonNullable<Camp['result']>;
 export type CampDates = Pick<Camp, 'startDate' | 'fightDate'>;
@@ -56,4 +58,14 @@ export function findOverlappingCamp(camps: readonly Camp[], dates: CampDates): C
 
 export function countResults(camps: readonly Camp[], result: FightResult): number {
   return camps.filter((camp) => camp.result === result).length;
+}
+
+/** Finds a camp without a result, from its weigh-in until RESULT_PROMPT_DAYS after its fight. */
+export function findCampAwaitingResult(camps: readonly Camp[], today: LocalDate): Camp | undefined {
+  return camps.find(
+    ({ result, weighInDate, fightDate }) =>
+      result === null &&
+      weighInDate <= today &&
+      countDaysBetween(fightDate, today) <= RESULT_PROMPT_DAYS,
+  );
 }

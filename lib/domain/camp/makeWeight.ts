@@ -15,6 +15,8 @@ const MAX_FRESH_AGE_DAYS = 3;
 
 export type MakeWeightStatus = 'on_weight' | 'on_track' | 'behind' | 'unsafe';
 
+type Cut = Pick<Camp, 'targetKg' | 'weighInDate' | 'officialKg' | 'result'>;
+
 export interface MakeWeightInput {
   latestKg: number;
   targetKg: number;
@@ -26,7 +28,6 @@ export interface MakeWeightSummary extends MakeWeightInput {
   /** Negative under the limit. */
   excessKg: number;
   weeklyRate: number;
-  /** The age of the weigh-in. Null up to MAX_FRESH_AGE_DAYS. */
   staleAgeDays: number | null;
 }
 
@@ -47,13 +48,13 @@ export function getMakeWeightStatus(input: MakeWeightInput): MakeWeightStatus {
 }
 
 /** After the weigh-in the fighter refuels, so later weights say nothing about the cut. */
-export function isCutClosed(camp: Camp, today: LocalDate): boolean {
+export function isCutClosed(camp: Cut, today: LocalDate): boolean {
   return camp.officialKg !== null || camp.result !== null || today > camp.weighInDate;
 }
 
 /** Returns null without a weigh-in, and once the cut is closed. */
 export function summarizeMakeWeight(
-  camp: Camp,
+  camp: Cut,
   latestWeighIn: DatedWeight | null,
   today: LocalDate,
 ): MakeWeightSummary | null {
@@ -63,12 +64,30 @@ export function summarizeMakeWeight(
     targetKg: camp.targetKg,
     daysLeft: getDaysLeft(camp, today),
   };
-  const ageDays = countDaysBetween(latestWeighIn.localDate, today);
   return {
     ...input,
     status: getMakeWeightStatus(input),
     excessKg: input.latestKg - input.targetKg,
     weeklyRate: calculateWeeklyRate(input),
-    staleAgeDays: ageDays > MAX_FRESH_AGE_DAYS ? ageDays : null,
+    staleAgeDays: getStaleAgeDays(latestWeighIn, today),
   };
+}
+
+/** Returns the age of a weigh-in, or null up to MAX_FRESH_AGE_DAYS. */
+export function getStaleAgeDays({ localDate }: DatedWeight, today: LocalDate): number | null {
+  const ageDays = countDaysBetween(localDate, today);
+  return ageDays > MAX_FRESH_AGE_DAYS ? ageDays : null;
+}
+
+/** "behind" at a safe rate occurs only in the final period, where the advice urges no harder cut. */
+export function getMakeWeightAdvice(
+  input: MakeWeightInput,
+  isMinor: boolean,
+): 'minor' | 'unsafe' | 'too_fast' | 'some_left' | null {
+  const status = getMakeWeightStatus(input);
+  if (status === 'on_weight') return null;
+  if (isMinor) return 'minor';
+  if (status === 'on_track') return null;
+  if (status === 'unsafe') return 'unsafe';
+  return exceedsLimit(calculateWeeklyRate(input), MAX_SAFE_WEEKLY_RATE) ? 'too_fast' : 'some_left';
 }

@@ -1,7 +1,7 @@
 import type { Camp } from '@/types/records';
 
 import { addLocalDays, countDaysBetween, type LocalDate } from '../common/dates';
-import { sumBy } from '../common/numbers';
+import { type Range, sumBy } from '../common/numbers';
 import { type CampDates, countCampDays } from './camp';
 
 export const MAX_PHASE_COUNT = 6;
@@ -19,6 +19,10 @@ export interface PhaseLength {
 
 export function countPhaseDays({ startDate, endDate }: CampPhase): number {
   return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function isPhaseCurrent({ startDate, endDate }: CampPhase, today: LocalDate): boolean {
+  return startDate <= today && today <= endDate;
 }
 
 export function listPhaseLengths(phases: readonly CampPhase[]): PhaseLength[] {
@@ -66,9 +70,11 @@ export function buildPhases(camp: CampDates, lengths: readonly PhaseLength[]): C
   return phases;
 }
 
-/** Returns the longest that the phase at `index` can be while its neighbour keeps a day. */
-export function getMaxPhaseDays(lengths: readonly PhaseLength[], index: number): number {
-  return getDayCount(lengths, index) + getDayCount(lengths, getNeighborIndex(lengths, index)) - 1;
+/** The phase at `index` and its neighbour each keep a day. A single phase cannot be resized. */
+export function getPhaseDayRange(lengths: readonly PhaseLength[], index: number): Range {
+  const dayCount = getDayCount(lengths, index);
+  if (lengths.length === 1) return { min: dayCount, max: dayCount };
+  return { min: 1, max: dayCount + getDayCount(lengths, getNeighborIndex(lengths, index)) - 1 };
 }
 
 /** The neighbour absorbs the change. A `dayCount` of 0 removes the phase. */

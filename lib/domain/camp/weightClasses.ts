@@ -1,3 +1,5 @@
+import type { Profile } from '@/types/records';
+
 import { KG_PER_LB } from '../common/weight';
 
 const PROFESSIONAL_LIMITS_LB = {
@@ -69,6 +71,17 @@ export function listWeightClasses(group: WeightClassGroup): WeightClass[] {
 
 export function findWeightClass(id: string | null): WeightClass | undefined {
   return WEIGHT_CLASSES.find((weightClass) => weightClass.id === id);
+}
+
+/** Finds the lightest class whose limit `kg` makes. The open class has no limit and is not listed. */
+export function findLightestClass(group: WeightClassGroup, kg: number): WeightClass | undefined {
+  return listWeightClasses(group).find(({ limitKg }) => kg <= limitKg);
+}
+
+/** Amateur boxing weighs in kilograms, and professional boxing in pounds. */
+export function getDefaultClassGroup({ sex, weightUnit }: Profile): WeightClassGroup {
+  if (weightUnit !== 'kg') return 'pro';
+  return sex === 'female' ? 'women' : 'men';
 }
 
 function buildWeightClasses(

@@ -1,7 +1,7 @@
 import type { Readiness } from '@/types/records';
 
 import { RESTING_HR_RANGE } from '../account/profile';
-import type { LocalDate } from '../common/dates';
+import { addLocalDays, type LocalDate } from '../common/dates';
 import type { Range } from '../common/numbers';
 import { type Measurement, MEASUREMENTS } from './score';
 
@@ -44,6 +44,13 @@ export function getReadinessDay(days: readonly Readiness[], localDate: LocalDate
       hrvSource: null,
     }
   );
+}
+
+export function findLatestEmptyDate(days: readonly Readiness[], today: LocalDate): LocalDate {
+  const storedDates = new Set(days.map(({ localDate }) => localDate));
+  let localDate = today;
+  while (storedDates.has(localDate)) localDate = addLocalDays(localDate, -1);
+  return localDate;
 }
 
 export function hasMeasurement(day: Pick<Readiness, Measurement>): boolean {
