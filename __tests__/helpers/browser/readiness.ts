@@ -5,6 +5,7 @@ import { advanceClock, getButton, pressButton, runWithFakes } from './app';
 /** Pairs the fake strap from the Morning reading screen and starts a reading. */
 export async function startMorningReading(page) {
   await pressButton(page, 'Pair a strap');
+  await pressButton(page, 'Find my strap');
   await pressButton(page, /Polar H10/);
   await pressButton(page, 'Back');
   await pressButton(page, 'Start reading');

@@ -14,6 +14,7 @@ import { type BodyFigures, getEnergyInputs } from '../nutrition/targets';
 import { DAYS_PER_WEEK, getDaysLeft } from './camp';
 import {
   calculateWeeklyRate,
+  COMPARISON_EPSILON,
   exceedsLimit,
   FINAL_PERIOD_DAYS,
   isCutClosed,
@@ -99,7 +100,7 @@ function buildPlan(camp: Camp, inputs: EnergyInputs, today: LocalDate): CutPlan 
     maintenanceMacros: getDailyMacros({ ...inputs, weightKg: finalKg }, 0),
     earliestDate:
       strategy === 'infeasible' && dailyLossKg > 0
-        ? addLocalDays(today, Math.ceil((latestKg - targetKg) / dailyLossKg))
+        ? addLocalDays(today, Math.ceil((latestKg - targetKg) / dailyLossKg - COMPARISON_EPSILON))
         : null,
   };
 }

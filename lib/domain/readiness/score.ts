@@ -2,6 +2,7 @@ import type { Readiness } from '@/types/records';
 
 import { addLocalDays } from '../common/dates';
 import { clampToRange, type Range, sumBy } from '../common/numbers';
+import { toEpochDay } from '../weight/weightTrend';
 
 export const BASELINE_DAYS = 14;
 export const SLEEP_TARGET_MIN = 480;
@@ -38,6 +39,11 @@ export interface ReadinessResult {
   missingDayCount: number;
 }
 
+interface BaselineValue {
+  value: number;
+  ageDays: number;
+}
+
 const SCORE_FUNCTIONS: Record<Measurement, (value: number, reference: number) => number> = {
   sleepMin: (value, reference) => (value / reference) * 100,
   restingHr: (value, reference) => 100 - POINTS_PER_BPM * (value - reference),
@@ -51,11 +57,12 @@ export function getReadinessBand(score: number): ReadinessBand {
 
 /** Scores `day` against those of `history` that are in the BASELINE_DAYS before it. */
 export function calculateReadiness(day: Readiness, history: readonly Readiness[]): ReadinessResult {
-  const { restingHrs, hrvValues } = getBaseline(day, history);
-  const meanLogHrv = getBaselineMean(hrvValues.map(Math.log));
+  const restingHrBaseline = listBaseline(day, history, 'restingHr');
+  const hrvBaseline = listBaseline(day, history, 'hrvMs');
+  const meanLogHrv = getBaselineMean(hrvBaseline.map(({ value }) => Math.log(value)));
   const references = {
     sleepMin: SLEEP_TARGET_MIN,
-    restingHr: getBaselineMean(restingHrs),
+    restingHr: getBaselineMean(restingHrBaseline.map(({ value }) => value)),
     hrvMs: meanLogHrv === null ? null : Math.exp(meanLogHrv),
   };
 
@@ -72,34 +79,37 @@ export function calculateReadiness(day: Readiness, history: readonly Readiness[]
     score: scored.length < MIN_COMPONENT_COUNT ? null : Math.round(weightedSum / shareSum),
     components: scored.map((component) => ({ ...component, share: component.share / shareSum })),
     missingDayCount: Math.min(
-      countMissingDays(day.restingHr, restingHrs),
-      countMissingDays(day.hrvMs, hrvValues),
+      countMissingDays(day.restingHr, restingHrBaseline),
+      countMissingDays(day.hrvMs, hrvBaseline),
     ),
   };
 }
 
-function getBaseline(
+function listBaseline(
   day: Readiness,
   history: readonly Readiness[],
-): { restingHrs: number[]; hrvValues: number[] } {
+  measurement: Measurement,
+): BaselineValue[] {
   const startDate = addLocalDays(day.localDate, -BASELINE_DAYS);
   const days = history.filter(
     ({ localDate }) => localDate >= startDate && localDate < day.localDate,
   );
   // SDNN and RMSSD have different scales, so a baseline holds only one of them.
   const metric = day.hrvMetric ?? days.find(({ hrvMs }) => hrvMs !== null)?.hrvMetric;
-  return {
-    restingHrs: days.flatMap(({ restingHr }) => restingHr ?? []),
-    hrvValues: days
-      .filter(({ hrvMetric }) => hrvMetric === metric)
-      .flatMap(({ hrvMs }) => hrvMs ?? []),
-  };
+  return days.flatMap(({ [measurement]: value, hrvMetric, localDate }) => {
+    if (value === null || (measurement === 'hrvMs' && hrvMetric !== metric)) return [];
+    return { value, ageDays: toEpochDay(day.localDate) - toEpochDay(localDate) };
+  });
 }
 
 function getBaselineMean(values: number[]): number | null {
   return values.length < MIN_BASELINE_COUNT ? null : sumBy(values, Number) / values.length;
 }
 
-function countMissingDays(value: number | null, baseline: number[]): number {
-  return Math.max(0, MIN_BASELINE_COUNT - baseline.length) + (value === null ? 1 : 0);
+function countMissingDays(value: number | null, baseline: BaselineValue[]): number {
+  const todayCount = value === null ? 1 : 0;
+  if (baseline.length >= MIN_BASELINE_COUNT) return todayCount;
+  // A value from the first day of the baseline is no longer in it tomorrow.
+  const retainedCount = baseline.filter(({ ageDays }) => ageDays < BASELINE_DAYS).length;
+  return todayCount + MIN_BASELINE_COUNT - retainedCount;
 }
