@@ -1,4 +1,7 @@
 import {
+  allowPhrase,
+  listPhrases,
+  matchValue,
   mapMatches,
   type Match,
   matchPhrase,
@@ -9,7 +12,26 @@ import {
 
 const MINUTE_WORDS = ['minutes', 'minute', 'mins', 'min', 'm'];
 const SECOND_WORDS = ['seconds', 'second', 'secs', 'sec', 's'];
-const HALF_PHRASES = ['and a half', 'and half'];
+const HOUR_WORDS = ['hours', 'hour', 'hrs', 'hr', 'h'];
+const HALF_PHRASES = ['and a half', 'and half', 'and 1/2', '1/2'];
+const AMOUNT_PHRASES = [
+  [
+    0.75,
+    listPhrases(
+      'three quarters of a, three quarters of an, 3 quarters of an, 3/4 of a, 3/4 of an, 3/4',
+    ),
+  ],
+  [0.5, listPhrases('half a, half an, half of a, a half, half, 1/2 a, 1/2 an, 1/2')],
+  [
+    0.25,
+    listPhrases(
+      'a quarter of a, a quarter of an, quarter of a, quarter of an, 1/4 of a, 1/4 of an, 1/4',
+    ),
+  ],
+  [2, listPhrases('a couple of, a couple, couple of, couple')],
+  [6, ['half a dozen']],
+  [1, ['a', 'an', 'another']],
+] as const;
 
 /** Reads "twenty two" as 22, then as 20, because the "two" can start the next number. */
 export function matchNumber(tokens: Token[], index: number, isPlural = false): Match<number>[] {
@@ -27,6 +49,114 @@ export function matchNumber(tokens: Token[], index: number, isPlural = false): M
   }
   if (first.isPlural === isPlural) matches.push({ value: first.value, nextIndex: index + 1 });
   return matches;
+}
+
+/** Adds hundreds and decimals to `matchNumber`: "a hundred and five", "sixty eight point nine", "1,500". */
+export function matchDecimal(tokens: Token[], index: number): Match<number>[] {
+  const integers = [...matchHundreds(tokens, index), ...matchNumber(tokens, index)];
+  return [
+    ...matchDigitsWithComma(tokens, index),
+    ...integers.flatMap((integer) => addFraction(tokens, integer)),
+  ];
+}
+
+/** Lists `integer` with each reading of the fraction that follows it, then alone. */
+export function addFraction(tokens: Token[], integer: Match<number>): Match<number>[] {
+  const addDigit = ({ value, nextIndex }: Match<number>, scale: number): Match<number>[] =>
+    mapMatches(
+      matchNumber(tokens, nextIndex).filter((digit) => digit.value < 10),
+      (digit) => (Math.round(value * scale) + digit) / scale,
+    );
+  const tenths = requirePhrase(tokens, [integer], ['point']).flatMap((match) =>
+    addDigit(match, 10),
+  );
+  // Scales and bottles show hundredths in steps of 5. Any other digit starts the next number.
+  const hundredths = tenths
+    .filter(
+      ({ nextIndex }) => tokens[nextIndex]?.text === 'five' && !tokens[nextIndex - 1]?.endsClause,
+    )
+    .flatMap((match) => addDigit(match, 100));
+  return [...hundredths, ...tenths, ...addHalf(tokens, [integer]), integer];
+}
+
+/** Adds "a", "half a" and "a couple of" to `matchDecimal`. */
+export function matchAmount(tokens: Token[], index: number): Match<number>[] {
+  return [
+    ...AMOUNT_PHRASES.flatMap(([amount, phrases]) =>
+      matchValue<number>(tokens, index, phrases, amount),
+    ),
+    ...matchDecimal(tokens, index),
+  ];
+}
+
+/** Matches an amount of one unit, as in "two and a half miles" and "a mile and a half". */
+export function matchMeasure(
+  tokens: Token[],
+  index: number,
+  unitWords: readonly string[],
+  unitSize: number,
+): Match<number>[] {
+  const amounts = requirePhrase(tokens, matchAmount(tokens, index), unitWords);
+  // In "an hour and half an hour" the half starts the next amount.
+  const withHalf = addHalf(tokens, amounts).filter(
+    ({ nextIndex }) => matchPhrase(tokens, nextIndex - 2, ['and half a', 'and half an']) === null,
+  );
+  return mapMatches([...withHalf, ...amounts], (amount) => amount * unitSize);
+}
+
+function addHalf(tokens: Token[], matches: Match<number>[]): Match<number>[] {
+  return mapMatches(requirePhrase(tokens, matches, HALF_PHRASES), (value) => value + 0.5);
+}
+
+function matchHundreds(tokens: Token[], index: number): Match<number>[] {
+  const counts = [
+    ...matchNumber(tokens, index),
+    { value: 1, nextIndex: skipPhrase(tokens, index, ['a']) },
+  ];
+  return mapMatches(requirePhrase(tokens, counts, ['hundred']), (count) => count * 100).flatMap(
+    (hundreds) => [
+      ...mapMatches(
+        matchNumber(tokens, skipPhrase(tokens, hundreds.nextIndex, ['and'])),
+        (remainder) => hundreds.value + remainder,
+      ),
+      hundreds,
+    ],
+  );
+}
+
+/** A comma between digits separates thousands before three digits, and decimals otherwise. */
+function matchDigitsWithComma(tokens: Token[], index: number): Match<number>[] {
+  const [first, second] = [tokens[index], tokens[index + 1]];
+  if (!first?.endsClause || second?.startOffset !== first.endOffset + 1) return [];
+  if (!/^\d+$/.test(first.text + second.text)) return [];
+  const separator = second.text.length === 3 ? '' : '.';
+  return [{ value: Number(first.text + separator + second.text), nextIndex: index + 2 }];
+}
+
+/** Matches "half an hour", "an hour and a quarter" and "1 hour 20". */
+export function matchHoursSec(tokens: Token[], index: number): Match<number>[] {
+  const singleHour = matchValue(tokens, index, ['hour'], 1);
+  const hours = [
+    ...matchMeasure(tokens, index, HOUR_WORDS, 3600),
+    ...mapMatches([...addHalf(tokens, singleHour), ...singleHour], (count) => count * 3600),
+  ];
+  return hours.flatMap((match) => {
+    if (match.value % 3600 !== 0 || tokens[match.nextIndex - 1]?.endsClause) return [match];
+    const minutes = [
+      ...matchValue(tokens, match.nextIndex, ['and a quarter'], 15),
+      ...matchNumber(tokens, skipPhrase(tokens, match.nextIndex, ['and'])),
+    ].filter(
+      ({ value, nextIndex }) =>
+        value < 60 && (value >= 5 || matchPhrase(tokens, nextIndex, MINUTE_WORDS) !== null),
+    );
+    return [
+      ...mapMatches(
+        allowPhrase(tokens, minutes, MINUTE_WORDS),
+        (count) => match.value + count * 60,
+      ),
+      match,
+    ];
+  });
 }
 
 /** Matches "2:30", "ninety seconds", "a minute and a half" and "two minutes thirty". */
@@ -63,11 +193,9 @@ function matchClockSec(tokens: Token[], index: number): Match<number>[] {
 }
 
 function matchMinutesSec(tokens: Token[], index: number): Match<number>[] {
-  const numbers = matchNumber(tokens, index);
   const amounts = [
-    ...mapMatches(requirePhrase(tokens, numbers, HALF_PHRASES), (value) => value + 0.5),
-    ...numbers,
-    ...requirePhrase(tokens, [{ value: 0.5, nextIndex: index }], ['half a', 'half']),
+    ...matchDecimal(tokens, index),
+    ...matchValue(tokens, index, ['half a', 'half'], 0.5),
   ];
   const matches = mapMatches(
     requirePhrase(tokens, amounts, MINUTE_WORDS),

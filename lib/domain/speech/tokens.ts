@@ -5,7 +5,12 @@ export interface Token {
   /** True for "threes" and "3s". */
   isPlural?: boolean;
   /** True before a comma or a full stop, which a number does not continue across. */
-  endsClause?: boolean;
+  endsClause: boolean;
+  endsSentence: boolean;
+  /** The token's range in the transcript. */
+  startOffset: number;
+  endOffset: number;
+  isCapitalized: boolean;
 }
 
 /** One reading of the tokens before `nextIndex`. A parser lists its readings, most likely first. */
@@ -33,21 +38,43 @@ const HOMOPHONES = {
 const VALUE_BY_WORD = new Map<string, number>([
   ...UNITS.split(' ').map((word, index) => [word, index] as const),
   ...TENS.split(' ').map((word, index) => [word, 20 + index * 10] as const),
+  ['dozen', 12],
   ...Object.entries(HOMOPHONES),
 ]);
 
-// Matches a clock time, a number with an optional plural "s", or a word.
-const TOKEN_PATTERN = /\d+:\d+|\d+(?:\.\d+)?(?:s\b)?|\p{L}+/gu;
+// Matches a clock time, a fraction, a number with an optional plural "s", a word or a symbol.
+const TOKEN_PATTERN =
+  /\d+(?::\d+)+|\d+\/\d+|(?:\d+(?:\.\d+)?|\B\.\d+)(?:['’]?s\b)?|\b[ap]\.m\b\.?|\p{L}+(?:['’]\p{L}+)*|[×*&@½]/giu;
+const TEXT_BY_SYMBOL = new Map(
+  Object.entries({ '×': 'x', '*': 'x', '&': 'and', '@': 'at', '½': '1/2' }),
+);
 
 export function splitTokens(transcript: string): Token[] {
-  const normalized = transcript.toLowerCase().replace(/['’]/g, '').replace(/[×*]/g, ' x ');
-  return [...normalized.matchAll(TOKEN_PATTERN)].map(({ 0: text, index }) => ({
-    ...createToken(text),
-    endsClause: /[,.;]/.test(normalized.charAt(index + text.length)),
-  }));
+  const matches = [...transcript.matchAll(TOKEN_PATTERN)];
+  return matches.map(({ 0: text, index: startOffset }, index) => {
+    const endOffset = startOffset + text.length;
+    const separator = transcript.slice(endOffset, matches[index + 1]?.index);
+    return {
+      ...readValue(normalizeText(text)),
+      endsClause: /[,.;!?\n]/.test(separator),
+      endsSentence: /[.;!?\n]/.test(separator),
+      startOffset,
+      endOffset,
+      isCapitalized: /^\p{Lu}\p{Ll}/u.test(text),
+    };
+  });
 }
 
-function createToken(text: string): Token {
+function normalizeText(text: string): string {
+  const lowercase = text.toLowerCase().replace(/['’]/g, '');
+  return TEXT_BY_SYMBOL.get(text) ?? lowercase.replace(/^([ap])\.m\.?$/, '$1m');
+}
+
+export function isHomophone({ text }: Token): boolean {
+  return Object.keys(HOMOPHONES).includes(text);
+}
+
+function readValue(text: string): Pick<Token, 'text' | 'value' | 'isPlural'> {
   if (/^[\d.]+s?$/.test(text))
     return { text, value: parseFloat(text), isPlural: text.endsWith('s') };
   if (VALUE_BY_WORD.has(text)) return { text, value: VALUE_BY_WORD.get(text), isPlural: false };
@@ -66,7 +93,10 @@ export function matchPhrase(
   index: number,
   phrases: readonly string[],
 ): number | null {
+  const firstWord = tokens[index]?.text;
+  if (firstWord === undefined) return null;
   for (const phrase of phrases) {
+    if (!phrase.startsWith(firstWord)) continue;
     const words = phrase.split(' ');
     if (words.every((word, offset) => tokens[index + offset]?.text === word))
       return index + words.length;
@@ -76,6 +106,14 @@ export function matchPhrase(
 
 export function skipPhrase(tokens: Token[], index: number, phrases: readonly string[]): number {
   return matchPhrase(tokens, index, phrases) ?? index;
+}
+
+/** Skips any number of `phrases`. */
+export function skipPhrases(tokens: Token[], index: number, phrases: readonly string[]): number {
+  let nextIndex = index;
+  while (hasPhraseAt(tokens, nextIndex, phrases))
+    nextIndex = skipPhrase(tokens, nextIndex, phrases);
+  return nextIndex;
 }
 
 /** Keeps the matches that one of `phrases` follows, and consumes that phrase. */
@@ -92,4 +130,57 @@ export function requirePhrase<T>(
 
 export function mapMatches<T, U>(matches: Match<T>[], convert: (value: T) => U): Match<U>[] {
   return matches.map(({ value, nextIndex }) => ({ value: convert(value), nextIndex }));
+}
+
+/** Splits a comma-separated list, longest phrase first, as `matchPhrase` needs. */
+export function listPhrases(list: string): string[] {
+  return list
+    .split(',')
+    .map((phrase) => phrase.trim().replace(/\s+/g, ' '))
+    .sort((first, second) => second.length - first.length);
+}
+
+/** Reads one of `phrases` at `index` as `value`. */
+export function matchValue<T>(
+  tokens: Token[],
+  index: number,
+  phrases: readonly string[],
+  value: T,
+): Match<T>[] {
+  return requirePhrase(tokens, [{ value, nextIndex: index }], phrases);
+}
+
+/** Consumes one of `phrases` after each match that it follows. */
+export function allowPhrase<T>(
+  tokens: Token[],
+  matches: Match<T>[],
+  phrases: readonly string[],
+): Match<T>[] {
+  return matches.map(({ value, nextIndex }) => ({
+    value,
+    nextIndex: skipPhrase(tokens, nextIndex, phrases),
+  }));
+}
+
+export function hasPhraseAt(tokens: Token[], index: number, phrases: readonly string[]): boolean {
+  return matchPhrase(tokens, index, phrases) !== null;
+}
+
+/** True when one of `phrases` ends directly before `index`, with no punctuation between. */
+export function hasPhraseBefore(
+  tokens: Token[],
+  index: number,
+  phrases: readonly string[],
+): boolean {
+  const previous = tokens[index - 1];
+  if (!previous || previous.endsClause) return false;
+  return phrases.some(
+    (phrase) =>
+      phrase.endsWith(previous.text) &&
+      hasPhraseAt(tokens, index - phrase.split(' ').length, [phrase]),
+  );
+}
+
+export function containsPhrase(tokens: Token[], phrases: readonly string[]): boolean {
+  return tokens.some((_, index) => hasPhraseAt(tokens, index, phrases));
 }

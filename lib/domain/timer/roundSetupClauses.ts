@@ -3,6 +3,7 @@ import {
   mapMatches,
   type Match,
   matchPhrase,
+  matchValue,
   requirePhrase,
   skipPhrase,
   type Token,
@@ -23,7 +24,17 @@ const WORK_SUFFIXES = [
   'of work',
   'work',
 ];
-const REST_WORDS = ['rest', 'rests', 'wrest', 'resting', 'break', 'breaks', 'brake', 'recovery'];
+const REST_WORDS = [
+  'rest',
+  'rests',
+  'wrest',
+  'resting',
+  'break',
+  'breaks',
+  'brake',
+  'breather',
+  'recovery',
+];
 const REST_SUFFIXES = [...REST_WORDS, 'of rest', 'off', 'in between', 'between'];
 const NO_REST_PHRASES = [
   ...['no', 'without', 'without a'].flatMap((negation) =>
@@ -48,7 +59,7 @@ export function matchSetupClause(tokens: Token[], index: number): ClauseMatch[] 
   ];
 }
 
-function matchCountClause(
+export function matchCountClause(
   tokens: Token[],
   { value: roundCount, nextIndex }: Match<number>,
 ): ClauseMatch[] {
@@ -58,7 +69,7 @@ function matchCountClause(
   const timesEnd = matchPhrase(tokens, nextIndex, TIMES_WORDS);
   if (timesEnd !== null) return addCount(matchWorkSec(tokens, timesEnd));
 
-  const roundsEnd = matchPhrase(tokens, nextIndex, ROUND_WORDS);
+  const roundsEnd = matchPhrase(tokens, nextIndex, [...ROUND_WORDS, 'of them', 'of those']);
   if (roundsEnd !== null) {
     return [
       ...addCount(matchDurationSec(tokens, roundsEnd)),
@@ -79,7 +90,7 @@ function matchCountClause(
 }
 
 /** Recognizers can write "six threes" as "63s", "63", "6:3" or "6 3". */
-function matchMergedDigits(tokens: Token[], index: number): ClauseMatch[] {
+export function matchMergedDigits(tokens: Token[], index: number): ClauseMatch[] {
   return [1, 2].flatMap((tokenCount) => {
     const text = tokens
       .slice(index, index + tokenCount)
@@ -101,19 +112,15 @@ function matchWorkSec(tokens: Token[], index: number): Match<number>[] {
   return [...requirePhrase(tokens, lengths, WORK_SUFFIXES), ...lengths];
 }
 
-function matchRestSec(tokens: Token[], index: number): Match<number>[] {
+export function matchRestSec(tokens: Token[], index: number): Match<number>[] {
   const prefixEnd = matchPhrase(tokens, index, REST_WORDS);
   if (prefixEnd !== null)
     return matchLengthSec(tokens, skipPhrase(tokens, prefixEnd, ['of', 'for', 'is']), 'restSec');
   return [
-    ...requirePhrase(tokens, [{ value: 0, nextIndex: index }], NO_REST_PHRASES),
+    ...matchValue(tokens, index, NO_REST_PHRASES, 0),
     ...requirePhrase(tokens, matchLengthSec(tokens, index, 'restSec'), REST_SUFFIXES),
     // In "six by three, minute rest" the number before "minute" is the round length.
-    ...requirePhrase(
-      tokens,
-      requirePhrase(tokens, [{ value: 60, nextIndex: index }], ['minute']),
-      REST_SUFFIXES,
-    ),
+    ...requirePhrase(tokens, matchValue(tokens, index, ['minute'], 60), REST_SUFFIXES),
   ];
 }
 
