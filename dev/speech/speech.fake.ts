@@ -26,11 +26,11 @@ export function createFakeSpeech(): FakeSpeech {
     controls,
     stopRecognition,
     cancelRecognition: () => endRecognition?.({ status: 'cancelled' }),
-    async recognizeSpeech({ onPartialTranscript }) {
+    async recognizeSpeech({ isContinuous, onPartialTranscript }) {
       const { transcript, outcome, speakingMs } = controls.getState();
       if (outcome !== 'completed') return { status: outcome };
       onPartialTranscript(transcript);
-      const timeout = setTimeout(stopRecognition, speakingMs);
+      const timeout = isContinuous ? undefined : setTimeout(stopRecognition, speakingMs);
       const result = await new Promise<SpeechResult>((resolve) => (endRecognition = resolve));
       clearTimeout(timeout);
       return result;

@@ -6,6 +6,8 @@ export type SpeechResult =
 export interface SpeechRequest {
   /** Phrases that the recognizer should prefer. */
   contextualStrings: string[];
+  /** Listens through pauses until `stopRecognition`, and gives one transcript. */
+  isContinuous?: boolean;
   onPartialTranscript: (transcript: string) => void;
 }
 
