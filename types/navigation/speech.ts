@@ -1,1 +1,4 @@
-export type SpeechParamList = Record<never, never>;
+export type SpeechParamList = {
+  SpeakSession: undefined;
+  SpeakDay: undefined;
+};
