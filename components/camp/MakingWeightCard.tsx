@@ -53,7 +53,7 @@ export function MakingWeightCard({ camp, latestWeighIn }: MakingWeightCardProps)
       <QueryView query={query}>
         {(weighIns) => (
           <>
-            {isClosed && <ClosedCutFigures camp={camp} startKg={weighIns[0]?.kg ?? null} />}
+            {isClosed && <ClosedCutFigures camp={camp} weighIns={weighIns} />}
             <WeightChart
               {...range}
               weighIns={weighIns}
@@ -72,7 +72,8 @@ export function MakingWeightCard({ camp, latestWeighIn }: MakingWeightCardProps)
   );
 }
 
-function ClosedCutFigures({ camp, startKg }: { camp: Camp; startKg: number | null }): ReactElement {
+function ClosedCutFigures({ camp, weighIns }: { camp: Camp; weighIns: WeighIn[] }): ReactElement {
+  const startKg = weighIns.find(({ localDate }) => localDate < camp.weighInDate)?.kg ?? null;
   const { weightUnit } = useProfile();
   const figures = [
     { name: 'start', kg: startKg, rounding: 'nearest' },

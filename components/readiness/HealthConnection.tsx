@@ -47,7 +47,7 @@ export function HealthConnection({ status, onChange }: HealthConnectionProps): R
         />
         {(state === 'disconnected' || state === 'denied') && (
           <Button
-            label={getText('camp.health.connect', { name })}
+            label={getText('camp.health.connect')}
             isLoading={connection.isPending}
             onPress={connection.run}
           />
@@ -55,7 +55,6 @@ export function HealthConnection({ status, onChange }: HealthConnectionProps): R
       </Card>
       {needsPermissionHelp && (
         <Notice
-          tone="warning"
           message={getText(`camp.health.providers.${provider}.permissionHelp`)}
           action={{ label: getText('camp.health.open', { name }), onPress: settings.run }}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CartesianChart } from '@/components/charts/CartesianChart';
 import { BarMark } from '@/components/charts/marks';
 import { AppText } from '@/components/ui/text/AppText';
-import { listDateTicks } from '@/components/weight/dateTicks';
+import { createDateAxis } from '@/components/weight/chartAxes';
 import { READINESS_BAND_COLORS } from '@/constants/camp';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';
@@ -39,9 +39,9 @@ export function ReadinessChart({ days, startDate, endDate }: ReadinessChartProps
         max: Math.max(...scores),
       })}
       height={140}
-      xRange={{ min: toEpochDay(startDate) - 0.5, max: toEpochDay(endDate) + 0.5 }}
+
       yRange={SCORE_RANGE}
-      xTicks={listDateTicks(startDate, endDate, today)}
+      {...createDateAxis(startDate, endDate, today)}
     >
       {(scales) =>
         Object.entries(READINESS_BAND_COLORS).map(([band, color]) => (

@@ -47,9 +47,24 @@ export function TodayCards({ camps, latestWeighIn }: CampOverview): ReactElement
             <TrainingCard />
           )}
           <ResultPrompt camps={camps} />
+          <TodayReadiness />
           {camp && isTablet && <MakingWeightCard camp={camp} latestWeighIn={latestWeighIn} />}
-          {!camp && <BookedTodayCard />}
-          {!camp && (
+        </>
+      }
+      second={
+        <>
+          <Row align="stretch">
+            <Stack isFlexible>
+              <WeightCard latestWeighIn={latestWeighIn} />
+            </Stack>
+            <Stack isFlexible>
+              <WaterCard />
+            </Stack>
+          </Row>
+          <BookedTodayCard />
+          {camp ? (
+            <TrainingCard />
+          ) : (
             <ListCard>
               <ListRow
                 {...CAMP_STYLES.camp}
@@ -59,21 +74,6 @@ export function TodayCards({ camps, latestWeighIn }: CampOverview): ReactElement
               />
             </ListCard>
           )}
-        </>
-      }
-      second={
-        <>
-          <TodayReadiness />
-          <Row align="stretch">
-            <Stack isFlexible>
-              <WeightCard latestWeighIn={latestWeighIn} />
-            </Stack>
-            <Stack isFlexible>
-              <WaterCard />
-            </Stack>
-          </Row>
-          {camp && <BookedTodayCard />}
-          {camp && <TrainingCard />}
           <UpgradeBanner />
         </>
       }

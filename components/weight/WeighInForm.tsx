@@ -15,6 +15,7 @@ import { useProfile } from '@/hooks/account/useProfile';
 import { useDeletion } from '@/hooks/nutrition/useDeletion';
 import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
 import { useServices } from '@/hooks/runtime/useRuntime';
+import { useInitialSelection } from '@/hooks/weight/useInitialSelection';
 import { formatDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { getEditedLocalDate, toInstant, toLocalDate } from '@/lib/domain/common/dates';
@@ -70,7 +71,9 @@ export function WeighInForm({ original, previous }: WeighInFormProps): ReactElem
       time: new Date(measuredAt),
     },
   });
-  const typedKg = weightSchema.safeParse(useWatch({ control: form.control, name: 'kg' })).data;
+  const weightText = useWatch({ control: form.control, name: 'kg' });
+  const typedKg = weightSchema.safeParse(weightText).data;
+  const selectionProps = useInitialSelection(weightText);
 
   function changeUnit(newUnit: WeightUnit): void {
     setUnit(newUnit);
@@ -104,7 +107,7 @@ export function WeighInForm({ original, previous }: WeighInFormProps): ReactElem
           label={getText('camp.weight.title')}
           hint={previous ? describeChange(previous, typedKg, unit) : undefined}
           unit={unit}
-          autoFocus={!original}
+          {...(!original && { autoFocus: true, ...selectionProps })}
           style={styles.input}
         />
         <ChipGroup

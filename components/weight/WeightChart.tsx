@@ -11,17 +11,15 @@ import {
   calculateWeightTrend,
   type DatedWeight,
   sortWeighIns,
-  toEpochDay,
   toWeightPoint,
   type WeightPoint,
 } from '@/lib/domain/weight/weightTrend';
 import type { WeighIn, WeightUnit } from '@/types/records';
 
-import { listDateTicks } from './dateTicks';
-import { describeWeighIns, KG_PER_UNIT } from './weightText';
+import { createDateAxis, formatWeightTick } from './chartAxes';
+import { describeWeighIns, convertKg } from './weightText';
 
 const Y_PADDING_KG = 0.5;
-const X_PADDING_RATIO = 0.02;
 
 interface WeightChartProps {
   /** In any order. Those outside the dates are left out. */
@@ -52,21 +50,18 @@ export function WeightChart({
   const points = visible.map(toWeightPoint);
   const projectedPoints = [latest, ...projection].map(toWeightPoint);
   const valuesKg = [...points, ...projectedPoints].map(({ y }) => y).concat(limitKg ?? []);
-  const convertKg = (kg: number): number => kg / KG_PER_UNIT[weightUnit];
-  const convertPoint = ({ x, y }: WeightPoint): WeightPoint => ({ x, y: convertKg(y) });
+  const convertPoint = ({ x, y }: WeightPoint): WeightPoint => ({ x, y: convertKg(y, weightUnit) });
   const latestPoints = [convertPoint(toWeightPoint(latest))];
-  const [startDay, endDay] = [toEpochDay(startDate), toEpochDay(endDate)];
-  const paddingDays = Math.max(1, endDay - startDay) * X_PADDING_RATIO;
 
   return (
     <CartesianChart
       summary={describeWeighIns(visible, weightUnit)}
-      xRange={{ min: startDay - paddingDays, max: endDay }}
+      formatY={(value) => formatWeightTick(value, weightUnit)}
       yRange={{
-        min: convertKg(Math.min(...valuesKg) - Y_PADDING_KG),
-        max: convertKg(Math.max(...valuesKg) + Y_PADDING_KG),
+        min: convertKg(Math.min(...valuesKg) - Y_PADDING_KG, weightUnit),
+        max: convertKg(Math.max(...valuesKg) + Y_PADDING_KG, weightUnit),
       }}
-      xTicks={listDateTicks(startDate, endDate, today)}
+      {...createDateAxis(startDate, endDate, today)}
     >
       {(scales) => (
         <>
@@ -86,7 +81,7 @@ export function WeightChart({
           {limitKg !== undefined && (
             <ThresholdMark
               scales={scales}
-              value={convertKg(limitKg)}
+              value={convertKg(limitKg, weightUnit)}
               label={getText('camp.weight.limit', {
                 weight: formatWeightLimit(limitKg, weightUnit),
               })}

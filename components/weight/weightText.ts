@@ -1,19 +1,18 @@
 import { formatDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { COMPARISON_EPSILON } from '@/lib/domain/camp/makeWeight';
-import { formatWeight, KG_PER_LB, LB_PER_STONE, type Quantity } from '@/lib/domain/common/weight';
+import { formatWeight, KG_PER_LB, type Quantity } from '@/lib/domain/common/weight';
 import type { WeighIn, WeightUnit } from '@/types/records';
 
-export const KG_PER_UNIT: Record<WeightUnit, number> = {
-  kg: 1,
-  lb: KG_PER_LB,
-  st: KG_PER_LB * LB_PER_STONE,
-};
+/** Converts to kg or lb. Those who weigh in stone give differences in pounds. */
+export function convertKg(kg: number, weightUnit: WeightUnit): number {
+  return weightUnit === 'kg' ? kg : kg / KG_PER_LB;
+}
 
 /** Returns a signed change, such as "−0.4". */
 export function getChangeQuantity(changeKg: number, weightUnit: WeightUnit): Quantity {
   const unit = getDifferenceUnit(weightUnit);
-  const size = Math.abs(changeKg / KG_PER_UNIT[unit]).toFixed(1);
+  const size = Math.abs(convertKg(changeKg, unit)).toFixed(1);
   const sign = changeKg < 0 ? '−' : '+';
   return { value: Number(size) === 0 ? size : sign + size, unit };
 }
@@ -21,7 +20,7 @@ export function getChangeQuantity(changeKg: number, weightUnit: WeightUnit): Qua
 /** Returns the unsigned distance from a limit. An excess rounds up, so it never shows as 0.0. */
 export function getExcessQuantity(excessKg: number, weightUnit: WeightUnit): Quantity {
   const unit = getDifferenceUnit(weightUnit);
-  return { value: Math.abs(roundUp(excessKg / KG_PER_UNIT[unit], 1)).toFixed(1), unit };
+  return { value: Math.abs(roundUp(convertKg(excessKg, unit), 1)).toFixed(1), unit };
 }
 
 /** Rounds up, so that a rate above a threshold never shows as the threshold. */
@@ -42,7 +41,6 @@ export function describeWeighIns(weighIns: readonly WeighIn[], weightUnit: Weigh
   });
 }
 
-// Those who weigh in stone give differences in pounds.
 function getDifferenceUnit(weightUnit: WeightUnit): 'kg' | 'lb' {
   return weightUnit === 'kg' ? 'kg' : 'lb';
 }

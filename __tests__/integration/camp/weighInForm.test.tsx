@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { KG_PER_LB } from '@/lib/domain/common/weight';
 
+import { createTestWeighIn } from '../../helpers/records';
 import { renderApp } from '../../helpers/renderApp';
 import { listRecords } from '../../helpers/testRuntime';
 
@@ -26,6 +27,15 @@ describe('the weigh-in form', () => {
 
     await screen.findByText('Weighed in at 81.6 kg');
     expect(await listRecords(runtime, 'weigh_in')).toMatchObject([{ kg: 180 * KG_PER_LB }]);
+  });
+
+  it('selects the last weight, so that typing replaces it', async () => {
+    const { records } = await renderApp();
+    await act(() => records.saveRecord('weigh_in', createTestWeighIn({ kg: 68.9 })));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Weigh in' }));
+
+    expect(await screen.findByDisplayValue('68.9')).toHaveProp('selection', { start: 0, end: 4 });
   });
 
   it('rejects 664 kg with the range', async () => {

@@ -32,6 +32,16 @@ describe('buildCampSeries', () => {
     expect(buildSeries({ readinessDays }).readiness).toEqual([{ x: -13, y: 80 }]);
   });
 
+  it('averages readiness over 7 days', () => {
+    const readinessDays = [
+      { daysAgo: 7, score: 10 },
+      { daysAgo: 6, score: 70 },
+      { daysAgo: 0, score: 90 },
+    ].map(createTestReadiness);
+
+    expect(buildSeries({ readinessDays }).readiness.at(-1).y).toBe(80);
+  });
+
   it('omits the weights after the weigh-in', () => {
     const campFields = { daysToFight: 0, weighInDate: '2027-01-11' };
 

@@ -22,6 +22,12 @@ describe('the check-in form', () => {
     expect(parseForm({ sleepHours, sleepMinutes }).data.sleepMin).toBe(450);
   });
 
+  it('clears only the fields that were emptied', () => {
+    const { data } = parseForm({ hrvMs: '', restingHr: '50' }, yesterday);
+
+    expect([data.hrvMs, data.sleepMin]).toEqual([null, undefined]);
+  });
+
   it('keeps an unchanged HRV exact', () => {
     expect(parseForm({}, yesterday).data.hrvMs).toBe(61.2345);
   });

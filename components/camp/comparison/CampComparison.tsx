@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ChipGroup } from '@/components/ui/controls/ChipGroup';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { QueryView } from '@/components/ui/feedback/QueryView';
-import { Card } from '@/components/ui/layout/Card';
+import { NarrowCard } from '../NarrowCard';
 import { Columns } from '@/components/ui/layout/Columns';
 import { AppText } from '@/components/ui/text/AppText';
 import { FEATURE_STYLES } from '@/constants/paidFeatures';
@@ -29,7 +29,7 @@ export function CampComparison({ camp, camps }: { camp: Camp; camps: Camp[] }): 
 
   if (!earlierCamp)
     return (
-      <Card>
+      <NarrowCard>
         <EmptyState
           {...FEATURE_STYLES.camp_comparison}
           title={getText('camp.comparison.emptyTitle')}
@@ -39,7 +39,7 @@ export function CampComparison({ camp, camps }: { camp: Camp; camps: Camp[] }): 
             onPress: () => navigation.navigate('CampForm'),
           }}
         />
-      </Card>
+      </NarrowCard>
     );
 
   return (

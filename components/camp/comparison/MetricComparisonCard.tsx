@@ -7,17 +7,14 @@ import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
 import { Metric } from '@/components/ui/text/Metric';
-import { KG_PER_UNIT } from '@/components/weight/weightText';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { formatInteger } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { type ComparisonMetric, findValueAt, type SeriesPoint } from '@/lib/domain/camp/comparison';
-import { METERS_PER_UNIT } from '@/lib/domain/common/distance';
-import { getWeightQuantity } from '@/lib/domain/common/weight';
-import type { Profile } from '@/types/records';
+
+import { convertValue, formatTick, formatValue } from './metricUnits';
 
 const METRIC_COLORS: Record<ComparisonMetric, ColorName> = {
   weight: 'blue',
@@ -44,9 +41,8 @@ export function MetricComparisonCard({
   const { colors } = useTheme();
   const profile = useProfile();
   const title = getText(`camp.comparison.metrics.${metric}`);
-  const divisor = getDivisor(metric, profile);
   const [currentPoints = [], earlierPoints = []] = [current, earlier].map((points) =>
-    points.map(({ x, y }) => ({ x, y: y / divisor })),
+    points.map(({ x, y }) => ({ x, y: convertValue(metric, y, profile) })),
   );
   const values = [...currentPoints, ...earlierPoints].map(({ y }) => y);
   const minX = Math.min(-1, current[0]?.x ?? 0, earlier[0]?.x ?? 0);
@@ -73,6 +69,7 @@ export function MetricComparisonCard({
         <CartesianChart
           summary={getText('camp.comparison.chartSummary', { title })}
           height={140}
+          formatY={(value) => formatTick(metric, value, profile)}
           xRange={{ min: minX - 1, max: 0 }}
           yRange={{
             min: Math.floor(Math.min(...values)),
@@ -103,24 +100,6 @@ export function MetricComparisonCard({
       )}
     </Card>
   );
-}
-
-/** Returns the stored units in one display unit. */
-function getDivisor(metric: ComparisonMetric, { weightUnit, distanceUnit }: Profile): number {
-  if (metric === 'weight') return KG_PER_UNIT[weightUnit];
-  return metric === 'roadwork' ? METERS_PER_UNIT[distanceUnit] : 1;
-}
-
-function formatValue(
-  metric: ComparisonMetric,
-  value: number | null,
-  { weightUnit, distanceUnit }: Profile,
-): { value: string | null; unit?: string } {
-  if (value === null) return { value };
-  if (metric === 'weight') return getWeightQuantity(value, weightUnit);
-  if (metric === 'roadwork')
-    return { value: (value / METERS_PER_UNIT[distanceUnit]).toFixed(1), unit: distanceUnit };
-  return { value: formatInteger(value) };
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/controls/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
-import { Card } from '@/components/ui/layout/Card';
+import { NarrowCard } from '../NarrowCard';
 import { LogWeighInButton } from '@/components/weight/LogWeighInButton';
 import { FEATURE_STYLES } from '@/constants/paidFeatures';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
@@ -14,7 +14,7 @@ export function RefusalCard({ refusal }: { refusal: CutPlanRefusal }): ReactElem
   const navigation = useAppNavigation();
 
   return (
-    <Card>
+    <NarrowCard>
       <EmptyState
         {...FEATURE_STYLES.cut_plan}
         title={getText(`camp.cutPlan.refusals.${refusal}.title`)}
@@ -27,6 +27,6 @@ export function RefusalCard({ refusal }: { refusal: CutPlanRefusal }): ReactElem
           onPress={() => navigation.navigate('ProfileForm')}
         />
       )}
-    </Card>
+    </NarrowCard>
   );
 }

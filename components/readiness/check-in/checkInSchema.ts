@@ -17,6 +17,7 @@ import {
   MEASUREMENT_RANGES,
   type ReadinessEntry,
 } from '@/lib/domain/readiness/readinessDay';
+import { MEASUREMENTS } from '@/lib/domain/readiness/score';
 import type { Readiness } from '@/types/records';
 
 export interface CheckInInput {
@@ -47,8 +48,7 @@ export function createCheckInSchema(
   today: LocalDate,
 ): z.ZodType<ReadinessEntry, CheckInInput> {
   const isAvailable = (localDate: LocalDate): boolean =>
-    (hasMeasurement(original) && localDate === original.localDate) ||
-    days.every((day) => day.localDate !== localDate);
+    localDate === original.localDate || days.every((day) => day.localDate !== localDate);
   const sleepError = getText('camp.checkIn.errors.sleep');
 
   return z
@@ -78,7 +78,11 @@ export function createCheckInSchema(
         context.addIssue({ code: 'custom', path: ['sleepHours'], message });
       if (totalMin > MEASUREMENT_RANGES.sleepMin.max) addError(sleepError);
       if (!hasMeasurement(values)) addError(getText('camp.checkIn.errors.empty'));
-      return { localDate: date, source: 'manual', hrvMetric, ...values };
+      const entry: ReadinessEntry = { localDate: date, source: 'manual', hrvMetric };
+      // A field that was blank throughout is omitted, so it cannot clear a value imported meanwhile.
+      for (const name of MEASUREMENTS)
+        if (values[name] !== null || original[name] !== null) entry[name] = values[name];
+      return entry;
     });
 }
 

@@ -3,6 +3,9 @@ import type { Camp, Readiness, Session, WeighIn } from '@/types/records';
 import type { LocalDate } from '../common/dates';
 import { getSessionLoad } from '../session/session';
 import { toEpochDay } from '../weight/weightTrend';
+import { sumBy } from '../common/numbers';
+
+const READINESS_WINDOW_DAYS = 7;
 
 export type ComparisonMetric = 'weight' | 'load' | 'sparring' | 'roadwork' | 'readiness';
 
@@ -49,20 +52,28 @@ export function buildCampSeries(
       .filter(({ localDate }) => localDate <= camp.weighInDate)
       .map(({ localDate, kg }) => [getOffset(camp, localDate), kg]),
   );
+  const scores = readinessDays.flatMap(({ localDate, score }) =>
+    score === null ? [] : { x: getOffset(camp, localDate), y: score },
+  );
   return {
     weight: [...lastKgByOffset].map(([x, y]) => ({ x, y })),
     load: accumulateSessions(getSessionLoad),
     sparring: accumulateSessions(({ type, rounds }) => (type === 'sparring' ? rounds.length : 0)),
     roadwork: accumulateSessions(({ type, distanceM }) => (type === 'roadwork' ? distanceM : 0)),
-    readiness: readinessDays.flatMap(({ localDate, score }) =>
-      score === null ? [] : { x: getOffset(camp, localDate), y: score },
-    ),
+    readiness: calculateRollingMeans(scores, READINESS_WINDOW_DAYS),
   };
 }
 
 /** Returns the latest value at or before `offset`, or null before the series starts. */
 export function findValueAt(points: readonly SeriesPoint[], offset: number): number | null {
   return points.filter(({ x }) => x <= offset).at(-1)?.y ?? null;
+}
+
+function calculateRollingMeans(points: SeriesPoint[], windowDays: number): SeriesPoint[] {
+  return points.map(({ x }) => {
+    const window = points.filter((point) => point.x <= x && point.x > x - windowDays);
+    return { x, y: sumBy(window, ({ y }) => y) / window.length };
+  });
 }
 
 function getOffset(camp: Camp, localDate: LocalDate): number {

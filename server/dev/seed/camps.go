@@ -13,6 +13,7 @@ const (
 	daysBetweenFights  = 98
 	maxSameDayWeighIn  = 10 // A fight at most this many days away weighs in on the day.
 	offSeasonGainRatio = 1.06
+	earlierGainKg      = 0.9 // Each earlier camp starts this much heavier.
 	regainDays         = 14
 	scaleNoiseKg       = 0.17
 )
@@ -98,6 +99,7 @@ func (h *history) getTrendKg(daysAgo int) float64 {
 		return h.weightKg + 0.5*math.Sin(float64(daysAgo)/11)
 	}
 	offSeasonKg := max(h.targetKg*offSeasonGainRatio, h.weightKg+0.05*float64(campDays-h.daysToFight))
+	offSeasonKg += earlierGainKg * float64((daysAgo+h.daysToFight)/daysBetweenFights)
 	daysOut := (daysAgo + h.daysToFight) % daysBetweenFights
 	switch {
 	case daysOut > campDays:
