@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/layout/Stack';
 import { Metric } from '@/components/ui/text/Metric';
 import { useProfile } from '@/hooks/account/useProfile';
+import { formatInteger } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import type { TrainingTotals } from '@/lib/db/history/sessions';
 import { METERS_PER_UNIT } from '@/lib/domain/common/distance';
@@ -14,12 +15,12 @@ export function TrainingTotalsRow({ totals }: { totals: TrainingTotals }): React
       <Metric
         variant="metricSmall"
         label={getText('history.metrics.sessions')}
-        value={totals.sessionCount}
+        value={formatInteger(totals.sessionCount)}
       />
       <Metric
         variant="metricSmall"
         label={getText('history.metrics.rounds')}
-        value={totals.roundCount}
+        value={formatInteger(totals.roundCount)}
       />
       <Metric
         variant="metricSmall"

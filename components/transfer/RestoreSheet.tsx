@@ -29,7 +29,7 @@ interface RestoreSheetProps {
 
 export function RestoreSheet({
   file,
-  preview: { countByStatus, countByType, defaultOptions },
+  preview: { countByStatus, countByType, unusableCount, defaultOptions },
   onClose,
 }: RestoreSheetProps): ReactElement {
   const runtime = useUserRuntime();
@@ -72,6 +72,9 @@ export function RestoreSheet({
           tone="success"
           message={getCountText('transfer.restore.current', countByStatus.current)}
         />
+      )}
+      {unusableCount > 0 && (
+        <Notice tone="danger" message={getCountText('transfer.restore.unusable', unusableCount)} />
       )}
       <RowList>
         {countByStatus.deleted > 0 && (

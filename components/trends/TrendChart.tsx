@@ -11,11 +11,11 @@ import type { Range } from '@/lib/domain/common/numbers';
 import { isWeeklyTotal, type TrendMetric } from '@/lib/domain/trends/trendMetrics';
 import { formatWeek, METRIC_STYLES } from './metricDisplay';
 
-// More weeks than this are too narrow for bars or dots.
+// More weeks than this are too narrow for bars, dots or taps.
 const MAX_DETAILED_WEEK_COUNT = 60;
 const MIN_Y_PADDING = 3;
 const Y_PADDING_RATIO = 0.2;
-const UNSELECTED_OPACITY = 0.4;
+const UNSELECTED_OPACITY = 0.5;
 
 interface TrendChartProps {
   metric: TrendMetric;
@@ -64,17 +64,18 @@ export function TrendChart(props: TrendChartProps): ReactElement {
               strokeWidth={1.5}
             />
           )}
-          {points.map(({ x, weekStart }) => (
-            <Rect
-              key={weekStart}
-              testID={`${metric}-${weekStart}`}
-              x={scales.scaleX(x - 0.5)}
-              width={scales.scaleX(1) - scales.scaleX(0)}
-              height={scales.plot.bottom}
-              fill={colors.transparent}
-              onPress={() => onSelectWeek(weekStart)}
-            />
-          ))}
+          {points.length <= MAX_DETAILED_WEEK_COUNT &&
+            points.map(({ x, weekStart }) => (
+              <Rect
+                key={weekStart}
+                testID={`${metric}-${weekStart}`}
+                x={scales.scaleX(x - 0.5)}
+                width={scales.scaleX(1) - scales.scaleX(0)}
+                height={scales.plot.bottom}
+                fill={colors.transparent}
+                onPress={() => onSelectWeek(weekStart)}
+              />
+            ))}
         </>
       )}
     </CartesianChart>

@@ -17,7 +17,7 @@ import type { DistanceUnit } from '@/types/records';
 const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
 
 export const METRIC_STYLES: Record<TrendMetric, { icon: LucideIcon; color: ColorName }> = {
-  load: { icon: Flame, color: 'accent' },
+  load: { icon: Flame, color: 'accentText' },
   rounds: { icon: Bell, color: 'amber' },
   sparring: SESSION_TYPE_STYLES.sparring,
   distance: SESSION_TYPE_STYLES.roadwork,

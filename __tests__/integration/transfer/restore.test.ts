@@ -1,5 +1,5 @@
 import { createChange } from '@/lib/db/records';
-import { countVersions } from '@/lib/db/syncQueue';
+import { countVersions, saveVersions } from '@/lib/db/syncQueue';
 import { listFieldNames, RECORD_TYPES } from '@/lib/db/transfer/exportQueries';
 import { MAX_IMPORT_BYTES } from '@/lib/domain/transfer/importError';
 import RECORD_SCHEMAS from '@/lib/domain/transfer/recordSchemas.generated.json';
@@ -103,6 +103,21 @@ describe("restore into another user's account", () => {
     expect(await listLog(target)).toEqual(await listLog(source));
   });
 
+  it('is not blocked by an invalid record that the server had refused', async () => {
+    await source.records.updateRecord('weigh_in', 'weigh-in', { kg: 0 });
+    await source.database.write((db) =>
+      saveVersions(db, [{ type: 'weigh_in', id: 'weigh-in', updatedAt: 1, syncState: 'rejected' }]),
+    );
+
+    const preview = await previewRestore(
+      target,
+      createTextFile(await exportBackupText()),
+      createTestTask(),
+    );
+
+    expect(preview).toMatchObject({ unusableCount: 1, countByType: { session: 1 } });
+  });
+
   it('changes nothing when it is cancelled', async () => {
     const task = { ...createTestTask(), signal: AbortSignal.abort() };
 
@@ -160,6 +175,7 @@ describe('a damaged backup changes nothing', () => {
     ['segments', '[51.5,', '[151.5,'],
     ['segments', '2.9,8]', '1e300,8]'],
     ['id', '"id":"2027-01-01"', '"id":"soon"'],
+    ['fightDate', '2027-02-13', '9027-02-13'],
     ['weighInDate', '2027-02-12', '2026-02-12'],
   ])('names the field %s when %s becomes %s', (field, original, damaged) =>
     expectRefusal(backupText.replace(original, damaged), {

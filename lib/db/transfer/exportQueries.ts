@@ -4,6 +4,7 @@ import type { RecordType } from '@/types/records';
 import type { QueryBuilder } from '../database';
 import { findRecord, RECORD_TABLES } from '../recordTables';
 import { recordVersions } from '../schema/sync';
+import type { SyncState } from '../syncQueue';
 
 export const RECORD_TYPES = Object.keys(RECORD_TABLES) as RecordType[];
 
@@ -16,6 +17,7 @@ export type RecordCounts = Record<RecordType, number>;
 export interface VersionedRow {
   record: { id: string } & Record<string, unknown>;
   updatedAt: number;
+  syncState: SyncState;
 }
 
 export function listFieldNames(type: RecordType): string[] {
@@ -39,7 +41,11 @@ export async function listRecordPage(
     (column) => column.dataType === 'json',
   );
   const rows = await db
-    .select({ record: table, updatedAt: recordVersions.updatedAt })
+    .select({
+      record: table,
+      updatedAt: recordVersions.updatedAt,
+      syncState: recordVersions.syncState,
+    })
     .from(table)
     // A left join fixes the loop order, so that SQLite reads one page and sorts nothing.
     .leftJoin(recordVersions, and(eq(recordVersions.type, type), eq(recordVersions.id, table.id)))

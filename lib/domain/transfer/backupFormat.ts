@@ -10,6 +10,8 @@ export interface BackupRecord {
   id: string;
   updatedAt: number;
   data: Record<string, unknown>;
+  /** The server had refused the record when it was exported. */
+  isRejected?: true;
 }
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().positive() });

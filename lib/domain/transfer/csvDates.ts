@@ -27,7 +27,7 @@ export function parseCsvDate(text: string, order: DateOrder): LocalDate | null {
 
 /** Returns the only order that fits `dateTexts`. Throws when the choice changes a date and they do not settle it. */
 export function detectDateOrder(dateTexts: string[]): DateOrder {
-  const readings = dateTexts.map((text) => ({
+  const readings = [...new Set(dateTexts)].map((text) => ({
     text,
     dmy: parseCsvDate(text, 'dmy'),
     mdy: parseCsvDate(text, 'mdy'),

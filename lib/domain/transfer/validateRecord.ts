@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import type { RecordOf, RecordType } from '@/types/records';
+import type { Camp, RecordOf, RecordType } from '@/types/records';
+import { countCampDays } from '../camp/camp';
 import { toInstant } from '../common/dates';
+import { MAX_SESSION_SEC } from '../common/limits';
 import { isInRange, type Range } from '../common/numbers';
 import type { BackupRecord } from './backupFormat';
 import { ImportError } from './importError';
@@ -8,7 +10,8 @@ import RECORD_SCHEMAS from './recordSchemas.generated.json';
 
 // The server enforces the same years.
 const YEAR_RANGE: Range = { min: 1900, max: 9998 };
-const MAX_OFFSET_SEC = 366 * 24 * 60 * 60;
+// Longer than the camp form allows, and short enough for screens that list a camp's weeks.
+const MAX_RESTORED_CAMP_DAYS = 730;
 
 const localDateSchema = z.iso.date();
 const envelopeSchema = z.object({
@@ -22,15 +25,27 @@ const envelopeSchema = z.object({
 const EXTRA_CHECKS: { [T in RecordType]?: (record: RecordOf<T>) => string | false } = {
   readiness: ({ id, localDate }) => id !== localDate && 'id',
   nutrition_target: ({ id }) => !localDateSchema.safeParse(id).success && 'id',
-  camp: ({ startDate, weighInDate, fightDate }) =>
-    (weighInDate < startDate || weighInDate > fightDate) && 'weighInDate',
+  camp: findInvalidCampDate,
   route: ({ segments }) => !segments.every((points) => points.every(isValidPoint)) && 'segments',
 };
 
 const dataSchemaByType = new Map<RecordType, z.ZodType>();
 
+/**
+ * Throws ImportError for an invalid record. Returns null instead when the server had already
+ * refused it: that is not damage to the file, and must not block the rest of the backup.
+ */
+export function validateRecord(value: unknown, recordNumber: number): BackupRecord | null {
+  try {
+    return parseRecord(value, recordNumber);
+  } catch (error) {
+    if (error instanceof ImportError && (value as BackupRecord | null)?.isRejected) return null;
+    throw error;
+  }
+}
+
 /** Checks `value` against the API contract. An absent optional field becomes null, and an unknown one is dropped. */
-export function validateRecord(value: unknown, recordNumber: number): BackupRecord {
+function parseRecord(value: unknown, recordNumber: number): BackupRecord {
   function rejectField(field: string): never {
     throw new ImportError('invalid_record', `record ${recordNumber} has an invalid ${field}`, {
       recordNumber,
@@ -71,10 +86,15 @@ function getDataSchema(type: RecordType): z.ZodType {
   return schema;
 }
 
+function findInvalidCampDate(camp: Camp): string | false {
+  if (camp.weighInDate < camp.startDate || camp.weighInDate > camp.fightDate) return 'weighInDate';
+  return countCampDays(camp) > MAX_RESTORED_CAMP_DAYS && 'fightDate';
+}
+
 function isValidPoint([lat, lon, offsetSec]: (number | null)[]): boolean {
   return (
     Math.abs(lat ?? NaN) <= 90 &&
     Math.abs(lon ?? NaN) <= 180 &&
-    Math.abs(offsetSec ?? NaN) <= MAX_OFFSET_SEC
+    Math.abs(offsetSec ?? NaN) <= MAX_SESSION_SEC
   );
 }

@@ -34,8 +34,11 @@ export async function writeBackup(job: ExportJob): Promise<void> {
   appendText(formatBackupHeader(job.exportedAt));
   for (const type of RECORD_TYPES) {
     await visitPages(job, type, (rows) => {
-      const lines = rows.map(({ record: { id, ...data }, updatedAt }) =>
-        formatBackupRecord({ type, id, updatedAt, data }, recordCount++),
+      const lines = rows.map(({ record: { id, ...data }, updatedAt, syncState }) =>
+        formatBackupRecord(
+          { type, id, updatedAt, data, ...(syncState === 'rejected' && { isRejected: true }) },
+          recordCount++,
+        ),
       );
       appendText(lines.join(''));
     });

@@ -16,6 +16,8 @@ export interface BackupBatch {
   records: BackupRecord[];
   /** The part of the file that has been read, from 0 to 1. */
   fraction: number;
+  /** Counts the rejected, invalid records left out so far. */
+  unusableCount: number;
 }
 
 export function readFileText(file: InputFile): string {
@@ -38,18 +40,22 @@ export function* readBackupBatches(file: InputFile): Generator<BackupBatch> {
 
   let records: BackupRecord[] = [];
   let recordCount = 0;
+  let unusableCount = 0;
   let batchOffset = 0;
   for (const value of values) {
-    records.push(validateRecord(value, ++recordCount));
+    const record = validateRecord(value, ++recordCount);
+    if (record) records.push(record);
+    else unusableCount++;
     if (records.length < MAX_BATCH_RECORDS && offset === batchOffset) continue;
     yield {
       records,
+      unusableCount,
       fraction: Array.isArray(values) ? recordCount / values.length : offset / file.sizeBytes,
     };
     records = [];
     batchOffset = offset;
   }
-  yield { records, fraction: 1 };
+  yield { records, unusableCount, fraction: 1 };
 }
 
 function* readLines(file: InputFile, onChunk: (offset: number) => void): Generator<string> {

@@ -22,6 +22,7 @@ export interface RestorePreview {
   countByStatus: Record<RestoreStatus, number>;
   /** Counts the missing and newer records. */
   countByType: Partial<RecordCounts>;
+  unusableCount: number;
   defaultOptions: RestoreOptions;
 }
 
@@ -33,20 +34,22 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   const countByStatus = { missing: 0, newer: 0, current: 0, deleted: 0, other_profile: 0 };
   const countByType: Partial<RecordCounts> = {};
-  for (const { records, fraction } of readBackupBatches(file)) {
-    for (const { type, status } of await database.read((db) =>
-      compareRecords(db, userId, records),
-    )) {
+  let unusableCount = 0;
+  for (const batch of readBackupBatches(file)) {
+    const compared = await database.read((db) => compareRecords(db, userId, batch.records));
+    for (const { type, status } of compared) {
       countByStatus[status]++;
       if (status === 'missing' || status === 'newer')
         countByType[type] = (countByType[type] ?? 0) + 1;
     }
-    reportProgress(task, fraction);
+    unusableCount = batch.unusableCount;
+    reportProgress(task, batch.fraction);
   }
   const sessionCount = await database.read(async (db) => db.$count(sessions));
   return {
     countByStatus,
     countByType,
+    unusableCount,
     defaultOptions: { restoresDeleted: false, replacesProfile: sessionCount === 0 },
   };
 }
