@@ -15,7 +15,9 @@ export function LoadBars({ weeks }: { weeks: TrendWeek[] }): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
   const loads = weeks.map((week) => week.load);
-  const maxLoad = Math.max(1, ...loads);
+  const maxLoad = Math.max(...loads);
+  if (maxLoad === 0)
+    return <AppText color="muted">{getText('history.trends.metrics.load.empty')}</AppText>;
   return (
     <Stack
       accessible
