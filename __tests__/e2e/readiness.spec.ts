@@ -49,3 +49,18 @@ test('a morning reading saves the strap’s resting heart rate and RMSSD', async
   await pressButton(page, 'Done');
   await expect(getVisibleText(page, '60 bpm · 125 ms')).toBeVisible();
 });
+
+test('returning to the app imports new health samples', async ({ page }) => {
+  await launchAsNewUser(page);
+  await pressButton(page, /^Readiness/);
+  await pressButton(page, 'Watch or ring');
+  await pressButton(page, 'Connect');
+  await expect(getButton(page, 'Disconnect')).toBeVisible();
+  await pressButton(page, 'Back');
+  await setFakeState(page, 'appHost', { isPhoneLocked: true });
+  await setFakeState(page, 'healthStore', { sleepMin: 300, restingHr: 58, hrvMs: 45 });
+
+  await setFakeState(page, 'appHost', { isPhoneLocked: false });
+
+  await expect(page.getByRole('img', { name: 'Readiness 34 out of 100' })).toBeVisible();
+});

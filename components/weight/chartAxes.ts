@@ -21,9 +21,13 @@ export function createDateAxis(
 ): { xRange: Range; xTicks: { value: number; label: string }[] } {
   const spanDays = countDaysBetween(startDate, endDate);
   const paddingDays = Math.max(MIN_PADDING_DAYS, spanDays * PADDING_RATIO);
-  const xRange = { min: toEpochDay(startDate) - paddingDays, max: toEpochDay(endDate) + paddingDays };
+  const xRange = {
+    min: toEpochDay(startDate) - paddingDays,
+    max: toEpochDay(endDate) + paddingDays,
+  };
   const style = spanDays > MAX_DAYS_WITHOUT_YEAR ? 'withYear' : 'dayMonth';
-  const getLabel = (date: LocalDate): string => (date === today ? getText('common.today') : formatDate(date, style));
+  const getLabel = (date: LocalDate): string =>
+    date === today ? getText('common.today') : formatDate(date, style);
 
   const xTicks = [
     { value: xRange.min, label: getLabel(startDate) },
