@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ProgressRing } from '@/components/charts/ProgressRing';
-import { ChipGroup } from '@/components/ui/controls/ChipGroup';
+import { type Period, PERIOD_DAYS, PeriodChips } from '@/components/weight/PeriodChips';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { AppText } from '@/components/ui/text/AppText';
@@ -19,13 +19,12 @@ import type { Readiness } from '@/types/records';
 import { ReadinessChart } from './ReadinessChart';
 import { formatMeasurement } from './readinessText';
 
-const PERIOD_DAYS = { twoWeeks: 14, month: 30, quarter: 90 };
 const PERIODS = ['twoWeeks', 'month', 'quarter'] as const;
 
 /** `days` is oldest first. */
 export function ReadinessHistory({ days }: { days: Readiness[] }): ReactElement {
   const today = useToday();
-  const [period, setPeriod] = useState<keyof typeof PERIOD_DAYS>('twoWeeks');
+  const [period, setPeriod] = useState<Period>('twoWeeks');
 
   return (
     <>
@@ -35,14 +34,7 @@ export function ReadinessHistory({ days }: { days: Readiness[] }): ReactElement 
           startDate={addLocalDays(today, 1 - PERIOD_DAYS[period])}
           endDate={today}
         />
-        <ChipGroup
-          label={getText('camp.periods.label')}
-          layout="fill"
-          options={PERIODS}
-          getLabel={(option) => getText(`camp.periods.${option}`)}
-          value={period}
-          onChange={setPeriod}
-        />
+        <PeriodChips options={PERIODS} value={period} onChange={setPeriod} />
       </Card>
       <MonthList
         records={days}

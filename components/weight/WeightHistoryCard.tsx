@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { ChipGroup } from '@/components/ui/controls/ChipGroup';
+import { type Period, PERIOD_DAYS, PeriodChips } from './PeriodChips';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Stack';
 import { Metric } from '@/components/ui/text/Metric';
@@ -16,7 +16,6 @@ import type { WeighIn } from '@/types/records';
 import { WeightChart } from './WeightChart';
 import { getChangeQuantity } from './weightText';
 
-const PERIOD_DAYS = { month: 30, quarter: 90, year: 365, all: Infinity };
 const PERIODS = ['month', 'quarter', 'year', 'all'] as const;
 const MIN_SPAN_DAYS = 7;
 
@@ -34,7 +33,7 @@ export function WeightHistoryCard({
 }: WeightHistoryCardProps): ReactElement {
   const { weightUnit } = useProfile();
   const today = useToday();
-  const [period, setPeriod] = useState<keyof typeof PERIOD_DAYS>('month');
+  const [period, setPeriod] = useState<Period>('month');
   const historyDays = countDaysBetween(weighIns[0]?.localDate ?? today, today);
   const spanDays = clampToRange(historyDays, { min: MIN_SPAN_DAYS, max: PERIOD_DAYS[period] });
   const startDate = addLocalDays(today, -spanDays);
@@ -62,14 +61,7 @@ export function WeightHistoryCard({
         endDate={today}
         limitKg={limitKg}
       />
-      <ChipGroup
-        label={getText('camp.periods.label')}
-        layout="fill"
-        options={PERIODS}
-        getLabel={(option) => getText(`camp.periods.${option}`)}
-        value={period}
-        onChange={setPeriod}
-      />
+      <PeriodChips options={PERIODS} value={period} onChange={setPeriod} />
     </Card>
   );
 }
