@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { SettingsButton } from '@/components/account/SettingsButton';
 import { BookingCalendar } from '@/components/gym/bookings/BookingCalendar';
 import { GymGate } from '@/components/gym/GymGate';
+import { SpeakDayButton } from '@/components/speech/SpeakDayButton';
 import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { useGymName } from '@/hooks/gym/useGym';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
@@ -14,7 +15,12 @@ export function BookingsScreen(): ReactElement {
     <TabScreen
       title={getText('gym.bookings.title')}
       caption={useGymName()}
-      actions={<SettingsButton />}
+      actions={
+        <>
+          <SpeakDayButton />
+          <SettingsButton />
+        </>
+      }
     >
       <GymGate>
         {() => (

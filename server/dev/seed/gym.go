@@ -2,6 +2,7 @@ package seed
 
 import (
 	"context"
+	"errors"
 	"os"
 	"time"
 
@@ -42,17 +43,23 @@ type gymSeeder struct {
 	store         *store.Store
 	userIDByEmail map[string]string
 	now           time.Time
+	storeTime     time.Time // The store's clock, which a step can set back.
 	gym           domain.Gym
 }
 
-func seedGym(ctx context.Context, dataStore *store.Store, userIDByEmail map[string]string, now time.Time) (err error) {
-	seeder := gymSeeder{store: dataStore, userIDByEmail: userIDByEmail, now: now}
-	if seeder.gym, err = dataStore.CreateGym(ctx, seeder.getUserID(ownerLogin), "Canal Street Boxing Club", getGymTimeZone()); err != nil {
+func seedGym(ctx context.Context, dsn string, userIDByEmail map[string]string, now time.Time) (err error) {
+	seeder := &gymSeeder{userIDByEmail: userIDByEmail, now: now, storeTime: now}
+	if seeder.store, err = store.Open(ctx, dsn, func() time.Time { return seeder.storeTime }); err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, seeder.store.Close()) }()
+	if seeder.gym, err = seeder.store.CreateGym(ctx, seeder.getUserID(ownerLogin), "Canal Street Boxing Club", getGymTimeZone()); err != nil {
 		return err
 	}
 	for _, runStep := range []func(context.Context) error{
 		seeder.addFighters, seeder.addStaff, seeder.addBookings, seeder.addNotes, seeder.addMessages, seeder.discardDueEmails,
 	} {
+		seeder.storeTime = now
 		if err := runStep(ctx); err != nil {
 			return err
 		}
@@ -68,9 +75,9 @@ func getGymTimeZone() string {
 	return "Europe/London"
 }
 
-func (s gymSeeder) getUserID(login string) string { return s.userIDByEmail[login+"@roundbook.test"] }
+func (s *gymSeeder) getUserID(login string) string { return s.userIDByEmail[login+"@roundbook.test"] }
 
-func (s gymSeeder) listUserIDs(logins []string) []string {
+func (s *gymSeeder) listUserIDs(logins []string) []string {
 	userIDs := make([]string, len(logins))
 	for index, login := range logins {
 		userIDs[index] = s.getUserID(login)
@@ -78,16 +85,21 @@ func (s gymSeeder) listUserIDs(logins []string) []string {
 	return userIDs
 }
 
-func (s gymSeeder) addFighters(ctx context.Context) error {
-	for _, userID := range s.listUserIDs(squadLogins) {
+func (s *gymSeeder) addFighters(ctx context.Context) error {
+	for index, userID := range s.listUserIDs(squadLogins) {
+		s.storeTime = s.now.AddDate(0, 0, -200+index*19)
 		if err := s.store.JoinGym(ctx, userID, *s.gym.JoinCode); err != nil {
+			return err
+		}
+		s.storeTime = s.now.Add(-time.Duration(4+index*17) * time.Minute)
+		if err := s.store.RecordUpload(ctx, userID); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (s gymSeeder) addStaff(ctx context.Context) error {
+func (s *gymSeeder) addStaff(ctx context.Context) error {
 	for _, staff := range gymStaff {
 		userID := s.getUserID(staff.login)
 		invitation := domain.Invitation{GymID: s.gym.ID, Role: staff.role, Specialty: staff.specialty, CodeHash: auth.HashSecret(userID)}
@@ -105,7 +117,7 @@ func (s gymSeeder) addStaff(ctx context.Context) error {
 }
 
 // discardDueEmails keeps the notices about seeded bookings and messages out of the dev inbox.
-func (s gymSeeder) discardDueEmails(ctx context.Context) error {
+func (s *gymSeeder) discardDueEmails(ctx context.Context) error {
 	for {
 		isFound, err := s.store.ProcessDueEmail(ctx, func(email domain.ScheduledEmail) (domain.ScheduledEmail, bool) { return email, false })
 		if err != nil || !isFound {

@@ -60,7 +60,7 @@ var gymMessages = []struct {
 	{"jo", "", "jo", 40, "Understood. Slept badly and I’m feeling flat."},
 }
 
-func (s gymSeeder) addBookings(ctx context.Context) error {
+func (s *gymSeeder) addBookings(ctx context.Context) error {
 	year, month, day := s.now.Date()
 	for _, plan := range gymBookings {
 		booking := domain.Booking{
@@ -79,7 +79,7 @@ func (s gymSeeder) addBookings(ctx context.Context) error {
 	return nil
 }
 
-func (s gymSeeder) addNotes(ctx context.Context) error {
+func (s *gymSeeder) addNotes(ctx context.Context) error {
 	for _, note := range gymNotes {
 		err := s.store.SaveNote(ctx, domain.Note{
 			ID: uuid.NewString(), GymID: s.gym.ID, FighterID: s.getUserID(note.fighterLogin), AuthorID: s.getUserID(note.authorLogin),
@@ -92,7 +92,7 @@ func (s gymSeeder) addNotes(ctx context.Context) error {
 	return nil
 }
 
-func (s gymSeeder) addMessages(ctx context.Context) error {
+func (s *gymSeeder) addMessages(ctx context.Context) error {
 	threads, err := s.store.ListThreads(ctx, s.getUserID(ownerLogin), s.gym.ID)
 	if err != nil {
 		return err
@@ -105,8 +105,8 @@ func (s gymSeeder) addMessages(ctx context.Context) error {
 		if access.Subject, err = s.store.FindMember(ctx, s.gym.ID, access.Thread.FighterID); err != nil {
 			return err
 		}
-		sentAt := s.now.Add(-time.Duration(plan.minutesAgo) * time.Minute)
-		message, err := s.store.SaveMessage(ctx, access, domain.Message{ID: uuid.NewString(), Text: plan.text, SentAt: sentAt})
+		s.storeTime = s.now.Add(-time.Duration(plan.minutesAgo) * time.Minute)
+		message, err := s.store.SaveMessage(ctx, access, domain.Message{ID: uuid.NewString(), Text: plan.text, SentAt: s.storeTime})
 		if err != nil {
 			return err
 		}

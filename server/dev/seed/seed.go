@@ -30,7 +30,7 @@ func Run(ctx context.Context, dsn string, now time.Time) (err error) {
 			return fmt.Errorf("seed %s: %w", person.email, err)
 		}
 	}
-	return seedGym(ctx, dataStore, userIDByEmail, now)
+	return seedGym(ctx, dsn, userIDByEmail, now)
 }
 
 func seedPerson(ctx context.Context, dataStore *store.Store, person person, now time.Time) (string, error) {
