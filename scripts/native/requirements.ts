@@ -3,6 +3,8 @@ export const REQUIRED_TEXT_BY_FILE: Record<string, string[]> = {
   'ios/Roundbook/Info.plist': [
     'NSBluetoothAlwaysUsageDescription',
     'NSCameraUsageDescription',
+    'NSHealthShareUsageDescription',
+    'NSHealthUpdateUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSSupportsLiveActivities',
@@ -14,6 +16,7 @@ export const REQUIRED_TEXT_BY_FILE: Record<string, string[]> = {
   ],
   'ios/Roundbook/Roundbook.entitlements': [
     'com.apple.developer.applesignin',
+    'com.apple.developer.healthkit',
     'com.apple.security.application-groups',
   ],
   'android/app/src/main/AndroidManifest.xml': [
@@ -25,6 +28,10 @@ export const REQUIRED_TEXT_BY_FILE: Record<string, string[]> = {
     'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'android.permission.RECORD_AUDIO',
+    'android.permission.health.READ_HEART_RATE_VARIABILITY',
+    'android.permission.health.READ_RESTING_HEART_RATE',
+    'android.permission.health.READ_SLEEP',
+    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'mediaPlayback|connectedDevice',
     'neverForLocation',
     'android:scheme="roundbook"',
