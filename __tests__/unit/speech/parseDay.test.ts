@@ -29,6 +29,11 @@ describe('parseDay', () => {
     '50 litres of water',
     'pads next week',
     'skipped my run',
+    'weighed 68 9',
+    'pasta later',
+    'bought eggs and bananas',
+    'sparring in two days at 6 pm',
+    'pads on the twentieth at 6 pm',
   ])('shows "%s" as not understood', async (transcript) => {
     expect(await parseTestDay(transcript)).toEqual({ items: [], unreadPhrases: [transcript] });
   });

@@ -32,6 +32,7 @@ describe('parseSession', () => {
     ['bag forty five rounds', 'forty five rounds'],
     ['bag 30 hours', '30 hours'],
     ['bag tomorrow', 'tomorrow'],
+    ['bag won 4 rounds', 'won 4 rounds'],
   ])('keeps the unusable value of "%s" in the notes', (transcript, keptText) => {
     expect(describeSession(transcript)).toEqual({ values: 'bag', keptText });
   });

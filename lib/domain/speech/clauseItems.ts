@@ -130,7 +130,7 @@ function readMeasurements(
   { nowMs, createId }: ItemContext,
 ): ClauseItems {
   const time = resolveTime(clause, { nowMs, inheritedDay, tense: 'past' });
-  if (time.instantMs > nowMs) return NO_ITEMS;
+  if (time.instantMs > nowMs || getTense(clause) === 'future') return NO_ITEMS;
   const { head, terms } = clause;
   if (head?.kind === 'weight') {
     const record = {

@@ -91,7 +91,10 @@ export function isSessionClause({ head }: Clause): boolean {
 }
 
 export function isVoiding(tokens: Token[], term: Term): boolean {
-  return term.kind === 'unknown' && hasPhraseAt(tokens, term.startIndex, VOIDING_PHRASES);
+  return (
+    term.kind === 'unknown' &&
+    containsPhrase(tokens.slice(term.value.quoteStartIndex, term.endIndex), VOIDING_PHRASES)
+  );
 }
 
 function isCompatible(term: Term, { head, terms }: Clause): boolean {

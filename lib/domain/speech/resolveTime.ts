@@ -27,9 +27,9 @@ const FIRST_GYM_MIN = 9 * 60;
 const DATE_SEARCH_DAY_COUNT = 366;
 
 export function getTense({ terms, tokens }: Clause): Tense | undefined {
-  if (hasKind(terms, ['rpe', 'weight', 'portion']) || containsPhrase(tokens, PAST_WORDS))
-    return 'past';
-  return containsPhrase(tokens, PLAN_PHRASES) ? 'future' : undefined;
+  if (hasKind(terms, ['rpe', 'weight']) || containsPhrase(tokens, PAST_WORDS)) return 'past';
+  if (containsPhrase(tokens, PLAN_PHRASES)) return 'future';
+  return hasKind(terms, ['portion']) ? 'past' : undefined;
 }
 
 export function getStatedDay({ terms, tokens }: Clause): SpokenDay | undefined {

@@ -30,8 +30,7 @@ export async function readFoodTerms(
   const terms: Term[] = [];
   let index = range.startIndex;
   while (index < range.endIndex) {
-    const isNegated = containsPhrase(scope.slice(range.startIndex, index), NEGATION_PHRASES);
-    const portions = isNegated ? [] : await matchFoodList(scope, index, findFoods);
+    const portions = await matchFoodList(scope, index, findFoods);
     const endIndex = portions.at(-1)?.endIndex ?? (await findTextEnd(scope, index, findFoods));
     terms.push(
       ...(portions.length > 0
@@ -46,13 +45,15 @@ export async function readFoodTerms(
   return terms;
 }
 
-/** Free text ends at a separator, or at a number that starts a food. */
+/** Free text ends at a separator, or at a number that starts a food. A negation covers the rest. */
 async function findTextEnd(
   tokens: Token[],
   startIndex: number,
   findFoods: FindFoods,
 ): Promise<number> {
   const separatorIndex = findSeparator(tokens, startIndex + 1);
+  if (containsPhrase(tokens.slice(startIndex, separatorIndex), NEGATION_PHRASES))
+    return tokens.length;
   for (let index = startIndex + 1; index < separatorIndex; index++) {
     // The last number of "two or three eggs" is not the amount.
     const followsNumber = tokens

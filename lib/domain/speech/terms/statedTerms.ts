@@ -65,7 +65,13 @@ function isSkippedItem(tokens: Token[], term: Term, previous?: Term, next?: Term
 /** Without a word such as "weighed", a weight beside a lift or beside free text is a load or a target. */
 function isBodyWeight(tokens: Token[], term: Term, previous?: Term, next?: Term): boolean {
   const followsSquadMember = previous?.kind === 'person' && previous.value.length > 0;
-  if (followsSquadMember) return false;
+  // The last digit of "weighed 68 9" is probably a decimal, and so 68 is not the weight.
+  const following = tokens[term.endIndex];
+  const hasLooseDigit =
+    following?.isPlural === false &&
+    !tokens[term.endIndex - 1]?.endsClause &&
+    (following.endsClause || term.endIndex + 1 === (next?.startIndex ?? tokens.length));
+  if (followsSquadMember || hasLooseDigit) return false;
   if (hasPhraseAt(tokens, term.startIndex, WEIGHT_PREFIXES)) return true;
   if (
     [previous, next].some((other) => other?.kind === 'activity' && other.value.type === 'strength')
@@ -89,7 +95,11 @@ function isPartial(tokens: Token[], term: Term, gap: Token[]): boolean {
 }
 
 /** "Sore from yesterday", "got up at six" and "pads in an hour" give neither a start nor a duration. */
-function isReferenceTime(tokens: Token[], { kind, startIndex }: Term, previous?: Term): boolean {
+function isReferenceTime(
+  tokens: Token[],
+  { kind, startIndex, endIndex }: Term,
+  previous?: Term,
+): boolean {
   if (kind === 'durationSec')
     return (
       previous?.kind === 'activity' &&
@@ -97,7 +107,11 @@ function isReferenceTime(tokens: Token[], { kind, startIndex }: Term, previous?:
       previous.endIndex === startIndex - 1 &&
       hasPhraseBefore(tokens, startIndex, ['in'])
     );
-  if (kind === 'clock') return hasPhraseBefore(tokens, startIndex, REFERENCE_CLOCK_PREFIXES);
+  if (kind === 'clock')
+    return (
+      hasPhraseBefore(tokens, startIndex, REFERENCE_CLOCK_PREFIXES) ||
+      hasPhraseAt(tokens, endIndex, ['pace', 'per'])
+    );
   return TIME_KINDS.includes(kind) && hasPhraseBefore(tokens, startIndex, REFERENCE_DAY_PREFIXES);
 }
 

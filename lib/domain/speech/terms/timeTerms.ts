@@ -16,13 +16,13 @@ import { createTerms, type SpokenClock, type SpokenDay, type Term } from './term
 export const HALF_DAY_MIN = 12 * 60;
 
 const WEEKDAYS = [
-  'sunday',
+  'sunday, on sun',
   'monday, mon',
   'tuesday, tue, tues',
   'wednesday, wed, weds',
   'thursday, thu, thurs',
   'friday, fri',
-  'saturday',
+  'saturday, on sat',
 ].map(listPhrases);
 const MONTHS =
   'january february march april may june july august september october november december'
@@ -42,7 +42,7 @@ function createTable(listByValue: Record<string, string>): PhraseTable {
 const DAY_OFFSETS = createTable({
   '-2': 'day before yesterday',
   '-1': 'yesterday, yesterdays',
-  0: 'today, todays, through the day, throughout the day, all day',
+  0: 'today, todays, later today, through the day, throughout the day, all day',
   1: 'tomorrow, tomorrows, tmrw, tomoz',
   2: 'day after tomorrow',
 });
@@ -104,6 +104,9 @@ function matchRelativeDay(tokens: Token[], index: number): Match<SpokenDay>[] {
       (count) => -count,
     ).filter(({ value }) => value > -100),
   ];
+  // Before another word, "later" can lead to a day of its own, as in "later tomorrow".
+  if (tokens[index]?.endsClause || index === tokens.length - 1)
+    offsets.push(...matchValue(tokens, index, ['later'], 0));
   // The second word of "this morning" and "last night" is a term of its own.
   if (matchTable(tokens, index + 1, PERIOD_HOURS).length > 0)
     offsets.push(
