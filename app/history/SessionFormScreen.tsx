@@ -80,7 +80,7 @@ function SessionForm({ original, isNew = false, startsListening }: SessionFormPr
       onSubmit={saveSession}
     >
       <SpokenSessionCard spoken={spoken} isNew={isNew} startsListening={startsListening} />
-      {startsListening && <LockedFeature feature="spoken_day" />}
+      {startsListening && spoken.text === '' && <LockedFeature feature="spoken_day" />}
       <SessionFields isTypeFixed={original.source === 'gps'} />
     </FormScreen>
   );

@@ -58,12 +58,18 @@ export function SpeakDayScreen({ navigation }: ScreenProps<'SpeakDay'>): ReactEl
     { isContinuous: true },
   );
 
+  function getSubmitLabel(): string {
+    if (speechInput.isListening) return getText('speech.day.finish');
+    if (items.length > 0) return getText('speech.day.save', { count: items.length });
+    return getText(text.trim() ? 'common.save' : 'speech.day.start');
+  }
+
   /** Nothing is saved before it has been shown in the review. */
   async function submitDay(): Promise<void> {
     const incompleteItem = items.find(lacksFighters);
     if (speechInput.isListening) return speechInput.toggleListening();
     if (text.trim()) return showToast({ message: getText('speech.day.unparsedText') });
-    if (items.length === 0) return showToast({ message: getText('speech.day.nothingToSave') });
+    if (items.length === 0) return speechInput.toggleListening();
     if (incompleteItem) return setEditedItem(incompleteItem);
     await saveDay(items);
     navigation.goBack();
@@ -74,9 +80,7 @@ export function SpeakDayScreen({ navigation }: ScreenProps<'SpeakDay'>): ReactEl
       form={form}
       width="wide"
       title={getText('speech.day.title')}
-      submitLabel={
-        items.length > 0 ? getText('speech.day.save', { count: items.length }) : undefined
-      }
+      submitLabel={getSubmitLabel()}
       onSubmit={submitDay}
     >
       <Columns

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { type SessionInput, toSessionInput } from './sessionFormSchema';
+import { toInstant } from '@/lib/domain/common/dates';
 import {
   appendLine,
   parseDebrief,
@@ -45,9 +46,15 @@ export function useSpokenSession(
 
   function parseText(nextText: string): SpokenSession {
     if (!nextText.trim()) return EMPTY_READING;
-    return isNew
-      ? parseSession(nextText, clock.now(), baselineRef.current.type)
-      : { fields: parseDebrief(nextText), assumptions: [] };
+    if (!isNew) return { fields: parseDebrief(nextText), assumptions: [] };
+    const { fields, assumptions } = parseSession(nextText, clock.now(), baselineRef.current.type);
+    const originalStartMs = Date.parse(original.startAt);
+    // Unless a start was said or picked, a new duration keeps the session's end.
+    if (fields.durationSec && +baselineRef.current.startAt === originalStartMs)
+      fields.startAt ??= toInstant(
+        originalStartMs + (original.durationSec - fields.durationSec) * 1000,
+      );
+    return { fields, assumptions };
   }
 
   /** Writes only the fields whose reading changed, so that manual edits of the others stay. */

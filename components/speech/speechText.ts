@@ -29,7 +29,7 @@ interface ItemDescription {
 }
 
 export function formatDayAndTime(instant: string, today: LocalDate): string {
-  return `${formatRelativeDate(toLocalDate(Date.parse(instant)), today)} ${formatTime(instant)}`;
+  return `${formatRelativeDate(toLocalDate(Date.parse(instant)), today)}\u00a0${formatTime(instant)}`;
 }
 
 export function formatSessionName({ type = 'other', mode }: Partial<Session>): string {

@@ -53,7 +53,7 @@ export function DictationCard({
         </Stack>
       )}
       <SpeechStatus input={input} />
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm">
         <TranscriptField
           label={getText('speech.day.textLabel')}
           placeholder={getText(isCompact ? 'speech.day.morePlaceholder' : 'speech.day.placeholder')}
