@@ -9,9 +9,7 @@ const areas = [
   require('./config/roadwork'),
   require('./config/nutrition'),
   require('./config/camp'),
-  require('./config/gym'),
   require('./config/speech'),
-  require('./config/transfer'),
 ];
 
 /** @type {import('expo/config').ExpoConfig} */

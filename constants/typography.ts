@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const FONT_FAMILY = {
+const FONT_FAMILY = {
   medium: 'Inter_500Medium',
   bold: 'Inter_700Bold',
   extraBold: 'Inter_800ExtraBold',

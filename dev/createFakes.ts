@@ -24,11 +24,11 @@ export function createFakes(environment: FakeEnvironment): Fakes {
   return {
     ...core,
     ...createAccountFakes(core),
-    ...createCampFakes(core),
+    ...createCampFakes(),
     ...createGymFakes(core),
-    ...createNutritionFakes(core),
+    ...createNutritionFakes(),
     ...createRoadworkFakes(core),
-    ...createTimerFakes(core),
+    ...createTimerFakes(),
     ...createTransferFakes(core),
     speech: createFakeSpeech(),
   };

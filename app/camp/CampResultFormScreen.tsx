@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { RecordLoader } from '@/components/ui/screens/RecordLoader';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
+import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';
 import { createChange } from '@/lib/db/records';

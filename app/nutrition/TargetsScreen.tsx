@@ -14,7 +14,7 @@ import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { AppText } from '@/components/ui/text/AppText';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
+import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { useBodyFigures, useDailyTargets } from '@/hooks/nutrition/useTargets';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';

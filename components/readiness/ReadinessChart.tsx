@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CartesianChart } from '@/components/charts/CartesianChart';
 import { BarMark } from '@/components/charts/marks';
 import { AppText } from '@/components/ui/text/AppText';
-import { createDateAxis } from '@/components/weight/chartAxes';
+import { createDateAxis } from '@/components/charts/chartAxes';
 import { READINESS_BAND_COLORS } from '@/constants/camp';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { ProgressRing } from '@/components/charts/ProgressRing';
-import { type Period, PERIOD_DAYS, PeriodChips } from '@/components/weight/PeriodChips';
+import { type Period, PERIOD_DAYS, PeriodChips } from '@/components/charts/PeriodChips';
 import { Card } from '@/components/ui/layout/Card';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { AppText } from '@/components/ui/text/AppText';
-import { MonthList } from '@/components/weight/MonthList';
+import { MonthList } from '@/components/ui/layout/MonthList';
 import { READINESS_BAND_COLORS } from '@/constants/camp';
 import { SIZE } from '@/constants/layout';
 import { useToday } from '@/hooks/runtime/useClock';

@@ -8,7 +8,7 @@ import { sumBy } from '@/lib/domain/common/numbers';
 import { formatWeight } from '@/lib/domain/common/weight';
 import type { WeighIn } from '@/types/records';
 
-import { MonthList } from './MonthList';
+import { MonthList } from '@/components/ui/layout/MonthList';
 import { WeighInRow } from './WeighInRow';
 
 export function WeighInList({ weighIns }: { weighIns: WeighIn[] }): ReactElement {

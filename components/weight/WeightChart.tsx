@@ -16,7 +16,7 @@ import {
 } from '@/lib/domain/weight/weightTrend';
 import type { WeighIn, WeightUnit } from '@/types/records';
 
-import { createDateAxis, formatWeightTick } from './chartAxes';
+import { createDateAxis, formatWeightTick } from '@/components/charts/chartAxes';
 import { describeWeighIns, convertKg } from './weightText';
 
 const Y_PADDING_KG = 0.5;

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { type Period, PERIOD_DAYS, PeriodChips } from './PeriodChips';
+import { type Period, PERIOD_DAYS, PeriodChips } from '@/components/charts/PeriodChips';
 import { Card } from '@/components/ui/layout/Card';
 import { Row } from '@/components/ui/layout/Stack';
 import { Metric } from '@/components/ui/text/Metric';

@@ -1,5 +1,4 @@
 import type { NutritionServices } from '@/types/services/nutrition';
-import type { CoreFakes } from '../core/coreFakes';
 import { createFakeCamera, type FakeCamera } from './camera.fake';
 import { createFakeFoodSource, type FakeFoodSource } from './foodSource.fake';
 
@@ -8,6 +7,6 @@ export interface NutritionFakes extends NutritionServices {
   foodSource: FakeFoodSource;
 }
 
-export function createNutritionFakes(_core: CoreFakes): NutritionFakes {
+export function createNutritionFakes(): NutritionFakes {
   return { camera: createFakeCamera(), foodSource: createFakeFoodSource() };
 }

@@ -1,4 +1,3 @@
-import type { CoreFakes } from '../core/coreFakes';
 import { createFakeCuePlayer, type FakeCuePlayer } from './cuePlayer.fake';
 import { createFakeCueScheduler, type FakeCueScheduler } from './cueScheduler.fake';
 import { createFakeDeviceScreen, type FakeDeviceScreen } from './deviceScreen.fake';
@@ -13,7 +12,7 @@ export interface TimerFakes {
   lockScreen: FakeLockScreen;
 }
 
-export function createTimerFakes(_core: CoreFakes): TimerFakes {
+export function createTimerFakes(): TimerFakes {
   return {
     cuePlayer: createFakeCuePlayer(),
     cueScheduler: createFakeCueScheduler(),

@@ -8,7 +8,7 @@ import { toInstant, toLocalDate } from '@/lib/domain/common/dates';
 import type { Camp } from '@/types/records';
 
 import { useFeatureAccess } from '../account/useAccount';
-import { useSaveAndClose } from '../nutrition/useSaveAndClose';
+import { useSaveAndClose } from '../data/useSaveAndClose';
 import { useUserRuntime } from '../runtime/useRuntime';
 
 export type CampFields = Omit<Camp, 'id' | 'startKg' | 'phases' | 'officialKg' | 'result'>;

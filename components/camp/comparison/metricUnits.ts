@@ -1,4 +1,4 @@
-import { formatWeightTick } from '@/components/weight/chartAxes';
+import { formatWeightTick } from '@/components/charts/chartAxes';
 import { convertKg } from '@/components/weight/weightText';
 import { formatInteger } from '@/i18n/format';
 import type { ComparisonMetric } from '@/lib/domain/camp/comparison';

@@ -18,7 +18,7 @@ import { Row } from '@/components/ui/layout/Stack';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { useSaveAndClose } from '@/hooks/nutrition/useSaveAndClose';
+import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { getText } from '@/i18n/getText';
 import { createChange } from '@/lib/db/records';
 import { countCampDays } from '@/lib/domain/camp/camp';

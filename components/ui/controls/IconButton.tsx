@@ -46,7 +46,7 @@ export function IconButton({
       onLongPress={onLongPress}
     >
       <Icon size={Math.max(SIZE.icon, size * ICON_SCALE)} color={colors[content]} />
-      <CountBadge count={badgeCount} />
+      <CountBadge count={badgeCount} isOnAccent={variant === 'header'} />
     </Touchable>
   );
 }

@@ -8,12 +8,18 @@ import { AppText } from '../text/AppText';
 const MAX_COUNT = 99;
 
 /** A count on the top right corner of its parent. Hidden at 0. */
-export function CountBadge({ count }: { count: number }): ReactElement | null {
+export function CountBadge({
+  count,
+  isOnAccent = true,
+}: {
+  count: number;
+  isOnAccent?: boolean;
+}): ReactElement | null {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
-    <View style={[styles.badge, { backgroundColor: colors.onAccent }]}>
-      <AppText variant="axis" color="accent" allowFontScaling={false}>
+    <View style={[styles.badge, { backgroundColor: isOnAccent ? colors.onAccent : colors.accent }]}>
+      <AppText variant="axis" color={isOnAccent ? 'accent' : 'onAccent'} allowFontScaling={false}>
         {Math.min(count, MAX_COUNT)}
       </AppText>
     </View>

@@ -5,7 +5,7 @@ import { clampToRange, type Range, sumBy } from '../common/numbers';
 import { toEpochDay } from '../weight/weightTrend';
 
 export const BASELINE_DAYS = 14;
-export const SLEEP_TARGET_MIN = 480;
+const SLEEP_TARGET_MIN = 480;
 export const SCORE_RANGE: Range = { min: 0, max: 100 };
 export const MEASUREMENTS = ['sleepMin', 'restingHr', 'hrvMs'] as const;
 

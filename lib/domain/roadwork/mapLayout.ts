@@ -3,7 +3,7 @@ import { METERS_PER_UNIT } from '../common/distance';
 import { type Coordinate, toPlaneOffset } from './geometry';
 import { interpolateTrack, type Track, type TrackVertex } from './track';
 
-export const MAX_DRAWN_POINT_COUNT = 1000;
+const MAX_DRAWN_POINT_COUNT = 1000;
 
 /** Limits the zoom, so that the first metres of a route do not fill the map. */
 const MIN_EXTENT_M = 150;

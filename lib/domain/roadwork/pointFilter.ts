@@ -22,7 +22,7 @@ export interface FilteredSegment {
 }
 
 /** Rejects accuracy over MAX_ACCURACY_M, invalid values, and (0, 0), which receivers report without a fix. */
-export function isUsablePoint({ lat, lon, offsetSec, accuracyM }: RoutePoint): boolean {
+function isUsablePoint({ lat, lon, offsetSec, accuracyM }: RoutePoint): boolean {
   const isValid = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(offsetSec);
   return isValid && (lat !== 0 || lon !== 0) && (accuracyM ?? 0) <= MAX_ACCURACY_M;
 }

@@ -13,9 +13,9 @@ export function PeriodChips(
   return (
     <ChipGroup
       {...props}
-      label={getText('camp.periods.label')}
+      label={getText('common.periods.label')}
       layout="fill"
-      getLabel={(period) => getText(`camp.periods.${period}`)}
+      getLabel={(period) => getText(`common.periods.${period}`)}
     />
   );
 }
