@@ -9,7 +9,7 @@ import (
 
 func (a *API) pushRecords(w http.ResponseWriter, r *http.Request, session domain.AuthSession) error {
 	var body struct {
-		Records []record.Change `json:"records"`
+		Records []any `json:"records"`
 	}
 	if err := readLimitedJSON(w, r, record.MaxPushBytes, &body); err != nil {
 		return err
@@ -20,7 +20,11 @@ func (a *API) pushRecords(w http.ResponseWriter, r *http.Request, session domain
 	if len(body.Records) > record.MaxPushRecords {
 		return domain.NewError(domain.KindTooLarge, "too_many_records", "records must have at most %d items, got %d", record.MaxPushRecords, len(body.Records))
 	}
-	results, err := a.Store.PushRecords(r.Context(), session.UserID, body.Records)
+	changes := make([]record.Change, len(body.Records))
+	for index, value := range body.Records {
+		changes[index] = record.ParseChange(value)
+	}
+	results, err := a.Store.PushRecords(r.Context(), session.UserID, changes)
 	if err != nil {
 		return err
 	}

@@ -13,6 +13,7 @@ import (
 const (
 	calendarTimeLayout   = "20060102T150405"
 	maxCalendarLineBytes = 75
+	timeZoneYearCount    = 5 // How far ahead an attachment lists clock changes.
 )
 
 var calendarTextEscaper = strings.NewReplacer(`\`, `\\`, ";", `\;`, ",", `\,`, "\n", `\n`)
@@ -23,16 +24,20 @@ func formatCalendar(booking domain.Booking, gymName string, isCancelled bool, no
 	if isCancelled {
 		status = "CANCELLED"
 	}
-	lines := []string{
-		"BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Roundbook//Bookings//EN", "METHOD:PUBLISH", "BEGIN:VEVENT",
+	lines := []string{"BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Roundbook//Bookings//EN", "METHOD:PUBLISH"}
+	if booking.IsWeekly() {
+		lines = append(lines, formatTimeZone(booking.GetWeekStart(0), now.AddDate(timeZoneYearCount, 0, 0))...)
+	}
+	lines = append(lines,
+		"BEGIN:VEVENT",
 		fmt.Sprintf("UID:%s@%s", booking.ID, booking.GymID),
 		fmt.Sprintf("SEQUENCE:%d", booking.Revision),
-		"DTSTAMP:" + now.UTC().Format(calendarTimeLayout) + "Z",
-		"STATUS:" + status,
-		"SUMMARY:" + calendarTextEscaper.Replace(formatSessionType(booking.Type)+" at "+gymName),
-		"LOCATION:" + calendarTextEscaper.Replace(booking.GetVenue()),
+		"DTSTAMP:"+now.UTC().Format(calendarTimeLayout)+"Z",
+		"STATUS:"+status,
+		"SUMMARY:"+calendarTextEscaper.Replace(formatSessionType(booking.Type)+" at "+gymName),
+		"LOCATION:"+calendarTextEscaper.Replace(booking.GetVenue()),
 		fmt.Sprintf("DURATION:PT%dM", booking.DurationMin),
-	}
+	)
 	lines = append(lines, formatSchedule(booking)...)
 	var calendar strings.Builder
 	for _, line := range append(lines, "END:VEVENT", "END:VCALENDAR") {

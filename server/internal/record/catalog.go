@@ -32,6 +32,9 @@ const (
 	PersonalBooking = "personal_booking"
 )
 
+// SessionDependents are the types whose record has the id of a session and is deleted with it.
+var SessionDependents = []string{HeartRateSeries, Route}
+
 var definitions = []struct{ name, table, schemaName string }{
 	{Profile, "profiles", "ProfileData"},
 	{Session, "sessions", "SessionData"},

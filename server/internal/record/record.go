@@ -8,15 +8,6 @@ const (
 	MaxPushBytes   = 8 << 20
 )
 
-// Change is a write that a device pushes. Data can omit fields, and is nil for a delete.
-type Change struct {
-	Type      string         `json:"type"`
-	ID        string         `json:"id"`
-	UpdatedAt int64          `json:"updatedAt"`
-	Deleted   bool           `json:"deleted"`
-	Data      map[string]any `json:"data"`
-}
-
 // Record is a stored record. Data has every field, and is nil for a tombstone.
 type Record struct {
 	Type      string          `json:"type"`

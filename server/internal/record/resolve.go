@@ -5,18 +5,10 @@ import (
 	"errors"
 	"fmt"
 	"maps"
-	"regexp"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 )
-
-// maxUpdatedAt is the latest instant that a JavaScript Date can hold.
-const maxUpdatedAt = 8_640_000_000_000_000
-
-var idPattern = regexp.MustCompile(`^[A-Za-z0-9_-]+$`)
-
-const maxIDBytes = 64
 
 // ResolveChange applies last write wins to change and stored, which is nil for a new record.
 // When the result is StatusApplied, columnValues holds one value per field.
@@ -40,19 +32,6 @@ func (t *Type) ResolveChange(userID string, change Change, stored *Record) (resu
 // RejectChange returns the result of a change that is not stored.
 func RejectChange(change Change, status Status, message string) Result {
 	return Result{Type: change.Type, ID: change.ID, Status: status, Message: message}
-}
-
-func validateEnvelope(change Change) error {
-	if len(change.ID) > maxIDBytes || !idPattern.MatchString(change.ID) {
-		return fmt.Errorf("id must be 1 to %d letters, digits, hyphens or underscores", maxIDBytes)
-	}
-	if change.UpdatedAt < 1 || change.UpdatedAt > maxUpdatedAt {
-		return fmt.Errorf("updatedAt must be between 1 and %d, got %d", maxUpdatedAt, change.UpdatedAt)
-	}
-	if !change.Deleted && change.Data == nil {
-		return errors.New("data is required unless deleted is true")
-	}
-	return nil
 }
 
 func (t *Type) mergeChange(change Change, stored *Record) ([]any, error) {

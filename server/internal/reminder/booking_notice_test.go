@@ -85,6 +85,17 @@ func TestCalendarRepeatsInTheGymsTimeZone(t *testing.T) {
 		"DTSTART;TZID=Europe/London:20270112T183000\r\nRRULE:FREQ=WEEKLY;COUNT=20\r\nEXDATE;TZID=Europe/London:20270406T183000")
 }
 
+func TestWeeklyCalendarDefinesItsTimeZone(t *testing.T) {
+	f := createFixture(t)
+
+	f.saveBooking(object{"weekCount": nil})
+
+	require.Contains(t, f.getLatestCalendar(), "BEGIN:VTIMEZONE\r\nTZID:Europe/London\r\n"+
+		"BEGIN:STANDARD\r\nDTSTART:20270111T183000\r\nTZOFFSETFROM:+0000\r\nTZOFFSETTO:+0000\r\nEND:STANDARD\r\n"+
+		"BEGIN:DAYLIGHT\r\nDTSTART:20270328T010000\r\nTZOFFSETFROM:+0000\r\nTZOFFSETTO:+0100\r\nEND:DAYLIGHT\r\n"+
+		"BEGIN:STANDARD\r\nDTSTART:20271031T020000\r\nTZOFFSETFROM:+0100\r\nTZOFFSETTO:+0000\r\nEND:STANDARD\r\n")
+}
+
 func TestCalendarCancelsWithAHigherSequence(t *testing.T) {
 	f := createFixture(t)
 	f.saveBooking(nil)

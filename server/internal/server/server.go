@@ -42,6 +42,9 @@ func Run(ctx context.Context, settings config.Config, dependencies Dependencies)
 		return err
 	}
 	defer func() { err = errors.Join(err, dataStore.Close()) }()
+	if err := dataStore.CheckSchemaVersion(ctx); err != nil {
+		return err
+	}
 
 	api := NewAPI(settings, dependencies, dataStore)
 	stopJobs, err := startJobs(ctx, api)

@@ -43,6 +43,11 @@ func (s *Store) PushRecords(ctx context.Context, userID string, changes []record
 				return err
 			}
 		}
+		for _, typeName := range record.SessionDependents {
+			if err := push.deleteDependents(ctx, s.catalog[typeName]); err != nil {
+				return err
+			}
+		}
 		_, err = tx.ExecContext(ctx, `UPDATE sync_counters SET last_seq = ? WHERE user_id = ?`, push.lastSeq, userID)
 		return err
 	})
@@ -105,4 +110,37 @@ func (p *pushTransaction) selectStored(ctx context.Context, recordType *record.T
 		storedByID[records[index].ID] = &records[index]
 	}
 	return storedByID, err
+}
+
+// deleteDependents writes a tombstone for each record of dependentType whose session this push deleted,
+// unless the record was written after the delete. The tombstone is 1 ms newer than the record,
+// so that a device's own delete and its Undo supersede it whatever the device's clock.
+func (p *pushTransaction) deleteDependents(ctx context.Context, dependentType *record.Type) error {
+	var sessionIDs []any
+	for index, change := range p.changes {
+		if change.Type == record.Session && change.Deleted && p.results[index].Status == record.StatusApplied {
+			sessionIDs = append(sessionIDs, change.ID)
+		}
+	}
+	if len(sessionIDs) == 0 {
+		return nil
+	}
+	var dependents []struct {
+		ID        string `db:"id"`
+		UpdatedAt int64  `db:"updated_at"`
+	}
+	err := p.tx.SelectContext(ctx, &dependents, `
+		SELECT d.id, d.updated_at FROM `+dependentType.Table+` d JOIN sessions s USING (user_id, id)
+		WHERE s.deleted AND NOT d.deleted AND d.updated_at <= s.updated_at
+			AND d.id IN (`+repeatList("?", len(sessionIDs))+`) AND d.user_id = ?`, append(sessionIDs, p.userID)...)
+	if err != nil {
+		return wrapError(err, "select %s of deleted sessions", dependentType.Table)
+	}
+	rows := make([]recordRow, len(dependents))
+	for index, dependent := range dependents {
+		p.lastSeq++
+		tombstone := record.Change{ID: dependent.ID, UpdatedAt: dependent.UpdatedAt + 1, Deleted: true}
+		rows[index] = recordRow{change: tombstone, seq: p.lastSeq, columnValues: make([]any, len(dependentType.Fields))}
+	}
+	return upsertRecords(ctx, p.tx, p.userID, dependentType, rows)
 }

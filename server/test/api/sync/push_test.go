@@ -1,4 +1,4 @@
-package httpapi_test
+package sync_test
 
 import (
 	"net/http"
@@ -108,7 +108,7 @@ func TestPushRejectsOnlyTheInvalidRecord(t *testing.T) {
 		"data.kg":           newWeighInChange("a", 1, 664),
 		"id must be":        newWeighInChange("a b", 1, 70),
 		"updatedAt must be": newWeighInChange("a", 0, 70),
-		"data is required":  {Type: record.WeighIn, ID: "a", UpdatedAt: 1},
+		"data must be":      {Type: record.WeighIn, ID: "a", UpdatedAt: 1},
 		"known record type": {Type: "subscription", ID: "a", UpdatedAt: 1, Data: object{}},
 		"86400":             newSessionChange("durationSec", 86401),
 		"10000":             newSessionChange("notes", strings.Repeat("x", 10001)),
@@ -121,6 +121,27 @@ func TestPushRejectsOnlyTheInvalidRecord(t *testing.T) {
 
 		require.Equal(t, []record.Status{record.StatusInvalid, record.StatusApplied}, []record.Status{results[0].Status, results[1].Status})
 		require.Contains(t, results[0].Message, expected)
+	}
+}
+
+func TestPushRejectsOnlyTheRecordWithAMistypedField(t *testing.T) {
+	user := testserver.Start(t).CreateUser()
+	for _, testCase := range []struct {
+		field string
+		value any
+	}{
+		{"updatedAt", "1799740800000"}, {"updatedAt", 1.5}, {"updatedAt", 1e30},
+		{"data", []any{}}, {"deleted", "true"}, {"id", 7}, {"type", object{}},
+	} {
+		valid := newWeighInChange(uuid.NewString(), 1, 70)
+		mistyped := object{"type": record.WeighIn, "id": "a", "updatedAt": 1, "deleted": false, "data": valid.Data}
+		mistyped[testCase.field] = testCase.value
+
+		response := user.Send("POST", "/sync/push", object{"records": []any{mistyped, valid}}).RequireStatus(http.StatusOK)
+
+		results := testserver.DecodeBody[struct{ Results []record.Result }](response).Results
+		require.Equal(t, []record.Status{record.StatusInvalid, record.StatusApplied}, []record.Status{results[0].Status, results[1].Status})
+		require.Regexp(t, "^"+testCase.field+" ", results[0].Message)
 	}
 }
 

@@ -1,4 +1,4 @@
-package httpapi_test
+package sync_test
 
 import (
 	"net/http"

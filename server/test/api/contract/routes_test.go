@@ -1,4 +1,4 @@
-package httpapi_test
+package contract_test
 
 import (
 	"net/http"
@@ -10,10 +10,6 @@ import (
 	"roundbook/server/internal/httpapi"
 	"roundbook/server/test/testserver"
 )
-
-type object = testserver.Object
-
-func TestMain(m *testing.M) { testserver.RunTests(m) }
 
 func TestRoutesEqualContractOperations(t *testing.T) {
 	contract, err := api.LoadContract()

@@ -1,4 +1,4 @@
-package httpapi_test
+package gym_test
 
 import (
 	"fmt"
