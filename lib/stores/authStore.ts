@@ -9,6 +9,8 @@ export interface StoredAuthSession extends AuthSession {
   issuedAtMs: number;
   /** The name from platform sign-in, which first run offers. */
   suggestedName?: string | null;
+  /** `DELETE /me` was sent and its outcome is unknown. A 401 then means that it succeeded. */
+  isDeletionPending?: boolean;
 }
 
 export interface AuthStatus {
@@ -27,6 +29,7 @@ export interface AuthStatus {
   saveSession(session: AuthSession, suggestedName?: string | null): Promise<void>;
   /** Caches `account`, unless another user has signed in since it was requested. */
   saveAccount(account: Account): Promise<void>;
+  setDeletionPending(isDeletionPending: boolean): Promise<void>;
   clearSession(): Promise<void>;
 }
 
@@ -41,7 +44,7 @@ export function createAuthStore({
   // Apple reveals the name only once, so it must outlive a failed request.
   let platformName: string | null = null;
 
-  return createStore<AuthStatus>((set, get) => ({
+  const store = createStore<AuthStatus>((set, get) => ({
     isRestored: false,
     session: null,
     isSessionExpired: false,
@@ -89,15 +92,23 @@ export function createAuthStore({
       set({ session, isSessionExpired: false, linkError: null });
     },
     async saveAccount(user) {
-      const current = get().session;
-      if (current?.user.id !== user.id) return;
-      const session = { ...current, user };
-      set({ session });
-      await tokenStorage.setItem(AUTH_STORAGE_KEY, JSON.stringify(session));
+      if (get().session?.user.id === user.id)
+        await updateSession({ user, isDeletionPending: false });
     },
+    setDeletionPending: (isDeletionPending) => updateSession({ isDeletionPending }),
     async clearSession() {
       await tokenStorage.removeItem(AUTH_STORAGE_KEY);
       set({ session: null });
     },
   }));
+
+  async function updateSession(fields: Partial<StoredAuthSession>): Promise<void> {
+    const current = store.getState().session;
+    if (!current) return;
+    const session = { ...current, ...fields };
+    store.setState({ session });
+    await tokenStorage.setItem(AUTH_STORAGE_KEY, JSON.stringify(session));
+  }
+
+  return store;
 }

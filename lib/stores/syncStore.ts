@@ -1,112 +1,66 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ApiError, NetworkError } from '@/lib/api/errors';
 import { readLocalValue, writeLocalValue } from '@/lib/db/localValues';
 import { LAST_SYNCED_AT } from '@/lib/db/syncQueue';
 import { sumBy } from '@/lib/domain/common/numbers';
-import { logError } from '@/lib/logError';
-import type { RejectedWrite, SyncChannel, WriteCounts } from '@/lib/sync/channel';
-import { createRetryLoop } from '@/lib/sync/retryLoop';
+import type { RejectedWrite, SyncChannel } from '@/lib/sync/channel';
+import { type ChannelStatus, createChannelStore } from './channelStore';
 import type { UserContext } from './userContext';
 
-export interface SyncStatus extends WriteCounts {
-  isSyncing: boolean;
-  /** Why the last attempt failed, or null. */
-  failure: 'offline' | 'server' | 'device' | null;
-  /** Null until the first complete sync on this device. */
+export interface SyncStatus extends ChannelStatus {
+  /** When the user's own records last synced completely. Null until they have on this device. */
   lastSyncedAtMs: number | null;
-  /** Resolves after the attempt, whether or not it succeeded. */
-  requestSync(): Promise<void>;
   listRejectedWrites(): Promise<RejectedWrite[]>;
   retryRejectedWrites(): Promise<void>;
 }
 
-/** Syncs `channels` after a write, on foreground and on reconnect. */
+/** Combines the status of both channels. Each has its own retry loop, so neither delays the other. */
 export async function createSyncStore(
-  { database, services, addCleanup }: UserContext,
-  channels: SyncChannel[],
+  context: UserContext,
+  recordChannel: SyncChannel,
+  gymChannel: SyncChannel,
 ): Promise<StoreApi<SyncStatus>> {
-  const loop = createRetryLoop(attemptSync);
+  const { database, services } = context;
+  const channels = [{ ...recordChannel, exchangeData: exchangeRecords }, gymChannel];
   const lastSyncedAtMs = await database.read((db) => readLocalValue(db, LAST_SYNCED_AT));
-  const initialCounts = await countWrites();
-  let isClosed = false;
-  const store = createStore<SyncStatus>(() => ({
-    ...initialCounts,
-    isSyncing: false,
-    failure: null,
+  const channelStores = await Promise.all(
+    channels.map((channel) => createChannelStore(context, channel)),
+  );
+  const listStatuses = (): ChannelStatus[] => channelStores.map(({ getState }) => getState());
+  const store = createStore<SyncStatus>((_set, get) => ({
+    ...combineStatuses(listStatuses()),
     lastSyncedAtMs,
-    requestSync: loop.requestAttempt,
-    listRejectedWrites: async () =>
-      (
-        await database.read((db) =>
-          Promise.all(channels.map((channel) => channel.listRejectedWrites(db))),
-        )
-      ).flat(),
+    async requestSync() {
+      await Promise.all(listStatuses().map((status) => status.requestSync()));
+    },
+    listRejectedWrites: () =>
+      database.read(async (db) =>
+        (await Promise.all(channels.map((channel) => channel.listRejectedWrites(db)))).flat(),
+      ),
     async retryRejectedWrites() {
       await database.write((db) =>
         Promise.all(channels.map((channel) => channel.requeueRejectedWrites(db))),
       );
-      await loop.requestAttempt();
+      await get().requestSync();
     },
   }));
 
-  async function countWrites(): Promise<WriteCounts> {
-    const counts = await database.read((db) =>
-      Promise.all(channels.map((channel) => channel.countWrites(db))),
-    );
-    return {
-      pendingCount: sumBy(counts, (count) => count.pendingCount),
-      rejectedCount: sumBy(counts, (count) => count.rejectedCount),
-    };
+  async function exchangeRecords(): Promise<void> {
+    await recordChannel.exchangeData();
+    const syncedAtMs = services.clock.now();
+    await database.write((db) => writeLocalValue(db, LAST_SYNCED_AT, syncedAtMs));
+    store.setState({ lastSyncedAtMs: syncedAtMs });
   }
 
-  async function attemptSync(): Promise<boolean> {
-    store.setState({ isSyncing: true });
-    try {
-      for (const channel of channels) await channel.exchangeData();
-      const syncedAtMs = services.clock.now();
-      await database.write((db) => writeLocalValue(db, LAST_SYNCED_AT, syncedAtMs));
-      store.setState({ isSyncing: false, failure: null, lastSyncedAtMs: syncedAtMs });
-      return true;
-    } catch (error) {
-      const failure = classifyFailure(error);
-      if (failure === 'device' && !isClosed) logError(error);
-      store.setState({ isSyncing: false, failure });
-      return false;
-    }
-  }
-
-  async function handleQueueChange(): Promise<void> {
-    const counts = await countWrites();
-    store.setState(counts);
-    // After a failure the backoff decides when to try again.
-    if (counts.pendingCount > 0 && store.getState().failure === null) await loop.requestAttempt();
-  }
-
-  addCleanup(() => {
-    isClosed = true;
-    loop.stopLoop();
-  });
-  addCleanup(
-    database.subscribeToCommits((wasWritten) => {
-      if (channels.some((channel) => wasWritten(channel.queueTable)))
-        handleQueueChange().catch(logError);
-    }),
-  );
-  addCleanup(
-    services.appHost.subscribeToVisibility((isForeground) => {
-      if (isForeground) void loop.requestAttempt();
-    }),
-  );
-  addCleanup(
-    services.network.subscribeToConnectivity((isConnected) => {
-      if (isConnected) void loop.requestAttempt();
-      else store.setState({ failure: 'offline' });
-    }),
-  );
+  for (const channelStore of channelStores)
+    channelStore.subscribe(() => store.setState(combineStatuses(listStatuses())));
   return store;
 }
 
-function classifyFailure(error: unknown): SyncStatus['failure'] {
-  if (error instanceof NetworkError) return 'offline';
-  return error instanceof ApiError ? 'server' : 'device';
+function combineStatuses(statuses: ChannelStatus[]): Omit<ChannelStatus, 'requestSync'> {
+  return {
+    pendingCount: sumBy(statuses, (status) => status.pendingCount),
+    rejectedCount: sumBy(statuses, (status) => status.rejectedCount),
+    isSyncing: statuses.some((status) => status.isSyncing),
+    failure: statuses.find((status) => status.failure)?.failure ?? null,
+  };
 }

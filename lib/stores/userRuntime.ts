@@ -45,10 +45,11 @@ export async function openUserRuntime(
     const timer = await createTimerRuntime(context);
     const roadwork = await createRoadworkRuntime({ ...context, ...timer });
     const gym = await createGymRuntime(context);
-    const syncStore = await createSyncStore(context, [
+    const syncStore = await createSyncStore(
+      context,
       createRecordChannel(database, api),
-      ...gym.gymChannels,
-    ]);
+      gym.gymChannel,
+    );
     return { ...context, ...timer, ...roadwork, ...gym, syncStore, close: closeRuntime };
   } catch (error) {
     await closeRuntime();

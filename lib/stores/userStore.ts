@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createApi } from '@/lib/api/client';
-import { logUnexpectedError } from '@/lib/api/errors';
+import { type Api, createApi } from '@/lib/api/client';
+import { hasErrorCode, logUnexpectedError } from '@/lib/api/errors';
 import { createTaskQueue } from '@/lib/createTaskQueue';
 import { getDatabaseFileName } from '@/lib/db/openDatabase';
 import { logError } from '@/lib/logError';
@@ -18,6 +18,7 @@ export interface UserStatus {
   updateRuntime(): Promise<void>;
   /** Keeps the user's database, with any pending writes. */
   signOut(): Promise<void>;
+  /** Erases the account on the server, then the user's database. */
   deleteAccount(): Promise<void>;
 }
 
@@ -26,6 +27,7 @@ export function createUserStore(
   authStore: StoreApi<AuthStatus>,
 ): StoreApi<UserStatus> {
   const enqueueTask = createTaskQueue();
+  const deletedUserIds = new Set<string>();
   const store = createStore<UserStatus>((_set, get) => ({
     runtime: null,
     hasOpenFailed: false,
@@ -37,21 +39,25 @@ export function createUserStore(
       sendRevocations(services).catch(logUnexpectedError);
     },
     async deleteAccount() {
-      const { runtime, updateRuntime } = get();
+      const { runtime } = get();
       if (!runtime) return;
-      await runtime.api.DELETE('/me');
-      await authStore.getState().clearSession();
-      await updateRuntime();
-      await services.databaseFiles.deleteDatabase(getDatabaseFileName(runtime.userId));
+      await requestAccountDeletion(runtime.api, authStore);
+      await eraseLocalAccount(runtime.userId);
     },
   }));
+
+  async function eraseLocalAccount(userId: string): Promise<void> {
+    deletedUserIds.add(userId);
+    await authStore.getState().clearSession();
+    await store.getState().updateRuntime();
+  }
 
   async function replaceRuntime(): Promise<void> {
     const userId = authStore.getState().session?.user.id;
     const previous = store.getState().runtime;
     if (previous?.userId === userId) return;
     store.setState({ runtime: null, hasOpenFailed: false });
-    await previous?.close();
+    if (previous) await closeRuntime(previous).catch(logError);
     if (userId === undefined) return;
     try {
       store.setState({ runtime: await startRuntime(userId) });
@@ -59,6 +65,12 @@ export function createUserStore(
       logError(error);
       store.setState({ hasOpenFailed: true });
     }
+  }
+
+  async function closeRuntime({ userId, close }: UserRuntime): Promise<void> {
+    await close();
+    if (deletedUserIds.delete(userId))
+      await services.databaseFiles.deleteDatabase(getDatabaseFileName(userId));
   }
 
   async function startRuntime(userId: string): Promise<UserRuntime> {
@@ -70,7 +82,11 @@ export function createUserStore(
         const { session } = authStore.getState();
         return session?.user.id === userId ? session.sessionToken : null;
       },
-      onUnauthorized: () => authStore.setState({ isSessionExpired: true }),
+      onUnauthorized() {
+        if (authStore.getState().session?.isDeletionPending)
+          eraseLocalAccount(userId).catch(logError);
+        else authStore.setState({ isSessionExpired: true });
+      },
     });
     const runtime = await openUserRuntime(userId, services, api);
     monitorAccount(runtime, authStore);
@@ -83,4 +99,19 @@ export function createUserStore(
       void store.getState().updateRuntime();
   });
   return store;
+}
+
+async function requestAccountDeletion(api: Api, authStore: StoreApi<AuthStatus>): Promise<void> {
+  const { session, setDeletionPending } = authStore.getState();
+  if (!session?.isDeletionPending) {
+    // Without this check, the 401 of an expired session would pass for a completed deletion.
+    await api.GET('/me');
+    await setDeletionPending(true);
+  }
+  try {
+    await api.DELETE('/me');
+  } catch (error) {
+    if (hasErrorCode(error, 'gym_owner')) await setDeletionPending(false);
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+  }
 }

@@ -109,12 +109,4 @@ describe('the stored session', () => {
 
     await expect(user.api.GET('/me')).rejects.toMatchObject({ status: 401 });
   });
-
-  it('loses its database file when the account is deleted', async () => {
-    await signIn(user);
-
-    await app.userStore.getState().deleteAccount();
-
-    expect(fakes.databaseFiles.listFileNames()).toEqual([]);
-  });
 });

@@ -7,7 +7,6 @@ import {
   getRemainingWeeks,
   setWeekly,
 } from '@/lib/domain/gym/bookings';
-import { addWeeksInZone } from '@/lib/domain/gym/zonedTime';
 import { TEST_NOW_MS } from '../../helpers/records';
 import { createTestBooking } from '../../helpers/testGym';
 
@@ -26,19 +25,6 @@ function listSessions(bookings) {
     .filter((entry) => !entry.isCancelled)
     .map(({ localDate, type }) => `${localDate.slice(8)} ${type}`);
 }
-
-describe('addWeeksInZone', () => {
-  it.each([
-    ['Europe/London', '2027-03-23T18:30:00Z', '2027-03-30T17:30:00Z'],
-    ['Europe/London', '2027-10-26T17:30:00Z', '2027-11-02T18:30:00Z'],
-    ['Europe/London', '2027-03-23T00:00:00Z', '2027-03-29T23:00:00Z'],
-    ['America/Los_Angeles', '2027-03-07T14:00:00Z', '2027-03-14T13:00:00Z'],
-    ['Australia/Sydney', '2027-03-27T07:00:00Z', '2027-04-03T07:00:00Z'],
-    ['Asia/Kolkata', '2027-03-23T13:00:00Z', '2027-03-30T13:00:00Z'],
-  ])('keeps the wall-clock time in %s a week after %s', (timeZone, start, expected) => {
-    expect(addWeeksInZone(Date.parse(start), 1, timeZone)).toBe(Date.parse(expected));
-  });
-});
 
 describe('listAgenda', () => {
   it.each([

@@ -1,7 +1,17 @@
 export const WEEK_MS = 7 * 24 * 60 * 60_000;
 
-// Constructing a DateTimeFormat is far slower than using one.
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
+// On Hermes each Intl call crosses into native code, and every sync expands the same weeks again.
 const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const offsetMsByKey = new Map<string, number>();
 
 /** Returns the instant `weekCount` weeks after `startMs` with the same wall-clock time in `timeZone`. */
 export function addWeeksInZone(startMs: number, weekCount: number, timeZone: string): number {
@@ -13,32 +23,34 @@ export function addWeeksInZone(startMs: number, weekCount: number, timeZone: str
 }
 
 function getOffsetMs(instantMs: number, timeZone: string): number {
-  const parts = getFormat(timeZone).formatToParts(instantMs);
-  const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find((part) => part.type === type)?.value);
-  // Some engines format midnight as hour 24.
-  const wallClockMs = Date.UTC(
-    getPart('year'),
-    getPart('month') - 1,
-    getPart('day'),
-    getPart('hour') % 24,
-    getPart('minute'),
+  const format = getOrCreate(formatByTimeZone, timeZone, () => createFormat(timeZone));
+  return getOrCreate(
+    offsetMsByKey,
+    `${timeZone} ${instantMs}`,
+    () => parseWallClockMs(format.format(instantMs)) - (instantMs - (instantMs % 60_000)),
   );
-  return wallClockMs - (instantMs - (instantMs % 60_000));
 }
 
-function getFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-  formatByTimeZone.set(timeZone, format);
-  return format;
+/** Parses "3/30/2027, 18:30". Hermes on iOS only guesses the part types of `formatToParts`. */
+function parseWallClockMs(text: string): number {
+  const [month = 1, day, year = 0, hour = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
+  // Some engines write midnight as hour 24, and a phone's 12-hour setting can override `hour12`.
+  const hoursPerCycle = /[AP]M/i.test(text) ? 12 : 24;
+  const hourOfDay = (hour % hoursPerCycle) + (/PM/i.test(text) ? 12 : 0);
+  return Date.UTC(year, month - 1, day, hourOfDay, minute);
+}
+
+/** Hermes on iOS can reject IANA aliases, such as Asia/Kolkata. The device's zone then applies. */
+function createFormat(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', FORMAT_OPTIONS);
+  }
+}
+
+function getOrCreate<T>(cache: Map<string, T>, key: string, createValue: () => T): T {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
 }

@@ -13,7 +13,7 @@ import { startLiveUpdates } from './liveUpdates';
 import { createReminderStore, type ReminderStatus } from './reminderStore';
 
 export interface GymRuntime {
-  gymChannels: SyncChannel[];
+  gymChannel: SyncChannel;
   gymStore: StoreApi<GymStatus>;
   gymWriter: GymWriter;
   reminderStore: StoreApi<ReminderStatus>;
@@ -49,7 +49,7 @@ export async function createGymRuntime(context: UserContext): Promise<GymRuntime
   const gymStore = await createGymStore(context);
   startLiveUpdates(context, gymStore, refreshLoop.requestAttempt);
   return {
-    gymChannels: [createGymChannel(runGymTask)],
+    gymChannel: createGymChannel(runGymTask),
     gymStore,
     gymWriter: createGymWriter(context, gymStore),
     reminderStore: createReminderStore(context),
