@@ -13,12 +13,12 @@ export function TranscriptField(props: TextFieldProps): ReactElement {
       isFlexible
       multiline
       maxLength={MAX_TYPED_LENGTH}
-      style={styles.input}
+      style={props.value ? undefined : styles.empty}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: SIZE.touchTarget },
+  empty: { minHeight: SIZE.touchTarget },
 });

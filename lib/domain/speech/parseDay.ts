@@ -33,7 +33,8 @@ export async function parseDay(transcript: string, context: DayContext): Promise
   for (const clause of groupClauses(tokens, sortRanges([...valueTerms, ...freeTerms.flat()]))) {
     const inheritedDay = datedClause && getInheritedDay(datedClause, clause);
     const { items, usedTerms } = readClauseItems({ utterance, clause, inheritedDay }, context);
-    day.items.push(...items);
+    const previousItem = day.items.at(-1);
+    day.items.push(...items.map((item) => markSharedDuration(item, clause, previousItem)));
     day.unreadPhrases.push(
       ...quoteTerms(
         utterance,
@@ -57,4 +58,20 @@ function getInheritedDay(datedClause: Clause, clause: Clause): SpokenDay | undef
   const opensClause = term.startIndex < (datedClause.head?.startIndex ?? Infinity);
   if (!opensClause && !hasPhraseAt(clause.tokens, 0, ['and', 'then'])) return undefined;
   return isPastDay && 'weekday' in term.value ? { ...term.value, tense: 'past' } : term.value;
+}
+
+/** In "pads and bag for an hour" the hour can cover both sessions, so neither duration is certain. */
+function markSharedDuration(
+  item: SpokenItem,
+  clause: Clause,
+  previous: SpokenItem | undefined,
+): SpokenItem {
+  const isShared =
+    previous?.type === 'session' &&
+    previous.record.distanceM === null &&
+    previous.assumptions.includes('duration') &&
+    !item.assumptions.includes('duration') &&
+    findTerm(clause.terms, 'durationSec') &&
+    hasPhraseAt(clause.tokens, 0, ['and']);
+  return isShared ? { ...item, assumptions: [...item.assumptions, 'duration'] } : item;
 }

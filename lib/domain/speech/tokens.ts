@@ -87,7 +87,7 @@ function readValue(text: string): Pick<Token, 'text' | 'value' | 'isPlural'> {
   return value === undefined ? { text } : { text, value, isPlural: true };
 }
 
-/** Returns the index after the first of `phrases` that starts at `index`, or null. */
+/** Returns the index after the first of `phrases` that starts at `index` and spans no punctuation, or null. */
 export function matchPhrase(
   tokens: Token[],
   index: number,
@@ -98,8 +98,12 @@ export function matchPhrase(
   for (const phrase of phrases) {
     if (!phrase.startsWith(firstWord)) continue;
     const words = phrase.split(' ');
-    if (words.every((word, offset) => tokens[index + offset]?.text === word))
-      return index + words.length;
+    const isMatch = words.every(
+      (word, offset) =>
+        tokens[index + offset]?.text === word &&
+        (offset === 0 || !tokens[index + offset - 1]?.endsClause),
+    );
+    if (isMatch) return index + words.length;
   }
   return null;
 }

@@ -14,7 +14,7 @@ const FILLER_PHRASES = [
   ...`a and between bag can could do doing each gimme give hey heavy i id im in just lets make me
     need now of ok okay on pads please right round rounds run set shadow shadowboxing boxing skipping
     so spar sparring start thanks the then today uh um us we well were with work you
-    alright for get gonna mate mitts put stick wanna yeah`.split(/\s+/),
+    alright for get gonna mate mitts period periods put stick wanna yeah`.split(/\s+/),
 ];
 
 /** Returns null for unrelated speech and for a value outside ROUND_SETUP_LIMITS. */

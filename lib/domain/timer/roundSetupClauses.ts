@@ -56,6 +56,9 @@ export function matchSetupClause(tokens: Token[], index: number): ClauseMatch[] 
       (workSec) => ({ workSec }),
     ),
     ...matchMergedDigits(tokens, index),
+    ...matchValue(tokens, index, TIMES_WORDS, null).flatMap(({ nextIndex }) =>
+      mapMatches(matchNumber(tokens, nextIndex), (roundCount) => ({ roundCount })),
+    ),
   ];
 }
 

@@ -9,6 +9,7 @@ import {
   mapMatches,
   type Match,
   matchPhrase,
+  matchValue,
   requirePhrase,
   skipPhrases,
   type Token,
@@ -61,6 +62,7 @@ export function matchWaterTerms(tokens: Token[], index: number): Term[] {
   );
   const volumes = [
     ...containers,
+    ...matchSingleUnit(tokens, index),
     ...allowPhrase(tokens, matchVolume(tokens, index), CONTAINER_WORDS),
   ];
   const matches = [
@@ -81,4 +83,19 @@ function matchVolumeAfterName(tokens: Token[], index: number): Match<Volume>[] {
   return matchVolume(tokens, skipPhrases(tokens, nameEnd, WATER_LINKS)).filter(
     ({ nextIndex }) => !hasPhraseAt(tokens, nextIndex, ['of']),
   );
+}
+
+/** Reads the "bottle" of "bottle of water" as one, at the start of a clause. */
+function matchSingleUnit(tokens: Token[], index: number): Match<Volume>[] {
+  const startsClause = tokens[index - 1]?.endsClause ?? true;
+  return VOLUME_UNITS.flatMap(({ words, ml, isAmountAssumed }) =>
+    startsClause
+      ? matchValue(
+          tokens,
+          index,
+          words.filter((word) => !word.endsWith('s')),
+          { ml, isAmountAssumed },
+        )
+      : [],
+  ).filter(({ value }) => value.ml >= GLASS_ML);
 }
