@@ -28,6 +28,7 @@ export const TEXT_STYLES = {
   metricSmall: getMetricStyle(20),
   brand: { fontFamily: FONT_FAMILY.black, fontSize: 44, lineHeight: 52, letterSpacing: -1.8 },
   pageTitle: { fontFamily: FONT_FAMILY.black, fontSize: 28, lineHeight: 34, letterSpacing: -0.9 },
+  sheetTitle: { fontFamily: FONT_FAMILY.black, fontSize: 20, lineHeight: 25, letterSpacing: -0.5 },
   cardTitle: {
     fontFamily: FONT_FAMILY.extraBold,
     fontSize: 17,

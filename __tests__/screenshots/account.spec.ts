@@ -60,7 +60,7 @@ test('sync problems', async ({ page }) => {
   await page.getByRole('radio', { name: 'Stone' }).click();
   await pressButton(page, 'Back');
   await captureScreen(page, 'account/offline-indicator');
-  await pressButton(page, 'Offline');
+  await pressButton(page, /^Offline/);
   await captureScreen(page, 'account/sync-offline');
   await page.route(`${API_URL}/sync/push`, (route) => route.fulfill({ status: 403 }));
   await setFakeState(page, 'network', { isOffline: false });

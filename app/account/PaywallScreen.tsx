@@ -36,7 +36,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   const footer = product && (
     <Stack gap="xs">
-      {feedback && (
+      {feedback && !purchase.isPending && (
         <Notice
           tone={feedback.outcome === 'failed' ? 'danger' : 'muted'}
           message={feedback.message}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SHADOW } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -21,6 +21,7 @@ interface CardProps {
   children?: ReactNode;
 }
 
+/** Inside a Sheet or another Card, it has no padding or shadow of its own. */
 export function Card({
   title,
   label,
@@ -30,7 +31,13 @@ export function Card({
   children,
 }: CardProps): ReactElement {
   const { colors } = useTheme();
-  const cardStyle = [styles.card, { backgroundColor: colors.card }, style];
+  const isNested = useContext(SurfaceContext) === 'card';
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: colors.card },
+    !isNested && styles.raised,
+    style,
+  ];
   const content = (
     <SurfaceContext value="card">
       {(title ?? label) !== undefined && (
@@ -58,5 +65,6 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, padding: SPACING.lg, gap: SPACING.md, boxShadow: SHADOW.card },
+  card: { borderRadius: RADIUS.card, gap: SPACING.md },
+  raised: { padding: SPACING.lg, boxShadow: SHADOW.card },
 });

@@ -57,7 +57,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         >
           <SurfaceContext value="card">
             <Row justify="space-between" style={styles.section}>
-              <AppText role="heading" variant="metricSmall">
+              <AppText role="heading" variant="sheetTitle">
                 {title}
               </AppText>
               <IconButton icon={X} label={getText('common.close')} onPress={onClose} />

@@ -44,7 +44,6 @@ export function TabScreen<Item>({
   listFlex = 1,
   isDetailFixed,
   footer,
-  actions,
   ...headerProps
 }: TabScreenProps<Item>): ReactElement {
   const { colors } = useTheme();
@@ -54,17 +53,7 @@ export function TabScreen<Item>({
   const tabBarClearance = {
     paddingBottom: (useContext(BottomTabBarHeightContext) ?? insets.bottom) + SPACING.md,
   };
-  const header = (
-    <PageHeader
-      {...headerProps}
-      actions={
-        <>
-          <SyncIndicator />
-          {actions}
-        </>
-      }
-    />
-  );
+  const header = <PageHeader {...headerProps} />;
   const isSplit = useIsTablet() && detail !== undefined;
 
   const scroller = (
@@ -106,7 +95,9 @@ export function TabScreen<Item>({
   return (
     <View style={[styles.pane, { backgroundColor: colors.background }]}>
       <ScreenStatusBar isOnDark />
-      <View style={{ height: insets.top, backgroundColor: colors.headerTop }} />
+      <View style={{ paddingTop: insets.top, backgroundColor: colors.headerTop }}>
+        <SyncIndicator />
+      </View>
       {isSplit ? (
         <Stack isFlexible>
           <PageBackdrop />

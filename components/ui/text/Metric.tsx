@@ -7,6 +7,9 @@ import { Row } from '../layout/Stack';
 import { AppText } from './AppText';
 import { SectionLabel } from './SectionLabel';
 
+// Splits "10 st 7" into numeral, unit and numeral.
+const STONE_UNIT_PATTERN = / (st) /;
+
 interface MetricProps {
   label?: string;
   /** Null shows a dash without the unit. */
@@ -30,13 +33,17 @@ export function Metric({
     <View accessible role="group" aria-label={[label, valueText, unitText].join(' ').trim()}>
       {label !== undefined && <SectionLabel>{label}</SectionLabel>}
       <Row gap="xs" align="baseline">
-        <AppText variant={variant} color={value === null ? 'muted' : color}>
-          {valueText}
-        </AppText>
-        {unitText !== undefined && (
-          <AppText variant="captionStrong" color="muted">
-            {unitText}
-          </AppText>
+        {[...String(valueText).split(STONE_UNIT_PATTERN), ...(unitText ? [unitText] : [])].map(
+          (text, index) =>
+            index % 2 === 0 ? (
+              <AppText key={index} variant={variant} color={value === null ? 'muted' : color}>
+                {text}
+              </AppText>
+            ) : (
+              <AppText key={index} variant="captionStrong" color="muted">
+                {text}
+              </AppText>
+            ),
         )}
       </Row>
     </View>
