@@ -24,8 +24,8 @@ test('acceptance check 6: 70 kg, a 66 kg target and a fight in 10 days is unsafe
   await pressButton(page, 'Save');
 
   await expect(getMetric(page, '10 days to go')).toBeVisible();
-  await expect(getVisibleText(page, 'Unsafe')).toBeVisible();
-  await expect(getMetric(page, 'Per week 4.00 %')).toBeVisible();
+  await expect(getVisibleText(page, 'Unsafe cut')).toBeVisible();
+  await expect(getMetric(page, 'Per week 4 %')).toBeVisible();
 });
 
 test('a weigh-in takes 2 taps and the number', async ({ page }) => {

@@ -11,10 +11,9 @@ import { Card } from '@/components/ui/layout/Card';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { RecordLoader } from '@/components/ui/screens/RecordLoader';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
+import { useSaveCamp } from '@/hooks/camp/useCampChanges';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';
-import { createChange } from '@/lib/db/records';
 import { FIGHT_RESULTS } from '@/lib/domain/camp/camp';
 import { formatWeightLimit, getWeightQuantity } from '@/lib/domain/common/weight';
 import type { ScreenProps } from '@/types/navigation/root';
@@ -30,7 +29,7 @@ export function CampResultFormScreen({ route }: ScreenProps<'CampResultForm'>): 
 
 function ResultForm({ camp }: { camp: Camp }): ReactElement {
   const { weightUnit } = useProfile();
-  const saveAndClose = useSaveAndClose();
+  const saveCamp = useSaveCamp();
   const canHaveResult = useToday() >= camp.fightDate;
   const { officialKg, result } = camp;
   const form = useForm({
@@ -51,9 +50,7 @@ function ResultForm({ camp }: { camp: Camp }): ReactElement {
       form={form}
       title={getText(canHaveResult ? 'camp.result.title' : 'camp.result.prompts.weight.title')}
       subtitle={formatOpponent(camp)}
-      onSubmit={(values) =>
-        saveAndClose([createChange('camp', { ...camp, ...values })], getText('camp.form.saved'))
-      }
+      onSubmit={(values) => saveCamp({ ...camp, ...values })}
     >
       <Card>
         <FormWeightField

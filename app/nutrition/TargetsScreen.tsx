@@ -1,24 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { QueryScreen } from '@/components/camp/QueryScreen';
 import { MacroFields } from '@/components/nutrition/forms/MacroFields';
 import { MacroSummary } from '@/components/nutrition/forms/MacroSummary';
 import { createTargetsSchema, toTargetsInput } from '@/components/nutrition/forms/targetsSchema';
 import { formatKcal } from '@/components/nutrition/nutritionText';
 import { Button } from '@/components/ui/controls/Button';
-import { QueryView } from '@/components/ui/feedback/QueryView';
 import { FormNumberField } from '@/components/ui/fields/FormFields';
 import { Card } from '@/components/ui/layout/Card';
 import { Columns } from '@/components/ui/layout/Columns';
-import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { AppText } from '@/components/ui/text/AppText';
 import { useProfile } from '@/hooks/account/useProfile';
 import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { useBodyFigures, useDailyTargets } from '@/hooks/nutrition/useTargets';
 import { useToday } from '@/hooks/runtime/useClock';
+import { useUserRuntime } from '@/hooks/runtime/useRuntime';
 import { getText } from '@/i18n/getText';
-import { createChange } from '@/lib/db/records';
+import { listTargetChanges } from '@/lib/db/nutrition/targets';
 import { parseAmount } from '@/lib/domain/nutrition/amounts';
 import { calculateKcal, mapMacros } from '@/lib/domain/nutrition/macros';
 import {
@@ -31,14 +31,17 @@ import {
 
 export function TargetsScreen(): ReactElement {
   const today = useToday();
-  const targets = useDailyTargets(today);
-  const figures = useBodyFigures(today);
-  if (targets.data && figures.data)
-    return <TargetsForm original={targets.data} figures={figures.data} />;
+  const title = getText('nutrition.targets.title');
+  const targetsQuery = useDailyTargets(today);
+  const figuresQuery = useBodyFigures(today);
   return (
-    <DetailScreen title={getText('nutrition.targets.title')}>
-      <QueryView<unknown> query={targets.data ? figures : targets}>{() => null}</QueryView>
-    </DetailScreen>
+    <QueryScreen title={title} query={targetsQuery}>
+      {(targets) => (
+        <QueryScreen title={title} query={figuresQuery}>
+          {(figures) => <TargetsForm original={targets} figures={figures} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }
 
@@ -50,6 +53,7 @@ function TargetsForm({
   figures: BodyFigures;
 }): ReactElement {
   const today = useToday();
+  const { database } = useUserRuntime();
   const profile = useProfile();
   const saveAndClose = useSaveAndClose();
   const form = useForm({
@@ -66,9 +70,9 @@ function TargetsForm({
       width="wide"
       title={getText('nutrition.targets.title')}
       subtitle={getText('nutrition.targets.subtitle')}
-      onSubmit={(targets) =>
+      onSubmit={async (targets) =>
         saveAndClose(
-          [createChange('nutrition_target', { ...targets, id: today })],
+          await database.read((db) => listTargetChanges(db, targets, today)),
           getText('nutrition.targets.saved'),
         )
       }

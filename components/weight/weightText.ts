@@ -25,7 +25,7 @@ export function getExcessQuantity(excessKg: number, weightUnit: WeightUnit): Qua
 
 /** Rounds up, so that a rate above a threshold never shows as the threshold. */
 export function formatRatePercent(weeklyRate: number): string {
-  return Math.abs(roundUp(weeklyRate * 100, 2)).toFixed(2);
+  return String(roundUp(weeklyRate * 100, 2));
 }
 
 /** Returns a chart's text for screen readers. `weighIns` is oldest first. */

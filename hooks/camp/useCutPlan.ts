@@ -1,13 +1,14 @@
 import { getText } from '@/i18n/getText';
+import { listCutPlanChanges } from '@/lib/db/camp/campChanges';
 import { createCutPlan, type CutPlan } from '@/lib/domain/camp/cutPlan';
-import { addLocalDays } from '@/lib/domain/common/dates';
-import type { Macros } from '@/lib/domain/nutrition/macros';
+import type { DailyTargets } from '@/lib/domain/nutrition/targets';
 import type { Camp } from '@/types/records';
 
 import { useFeatureAccess } from '../account/useAccount';
 import { useProfile } from '../account/useProfile';
-import { useBodyFigures, useSaveTargets } from '../nutrition/useTargets';
+import { useBodyFigures } from '../nutrition/useTargets';
 import { useToday } from '../runtime/useClock';
+import { useUserRuntime } from '../runtime/useRuntime';
 import { type Action, useAction } from '../ui/useAction';
 import { useShowToast } from '../ui/useShowToast';
 
@@ -21,14 +22,13 @@ export function useCutPlan(camp: Camp): CutPlan | null {
 }
 
 /** Sets the nutrition targets from today, and ends their deficit after the weigh-in. */
-export function useApplyCutPlan(camp: Camp, plan: CutPlan): Action<[dailyMacros: Macros]> {
+export function useApplyCutPlan(camp: Camp, plan: CutPlan): Action<[DailyTargets]> {
   const today = useToday();
-  const saveTargets = useSaveTargets();
+  const { records } = useUserRuntime();
   const showToast = useShowToast();
 
-  return useAction(async (dailyMacros: Macros) => {
-    await saveTargets(addLocalDays(camp.weighInDate, 1), plan.maintenanceMacros);
-    await saveTargets(today, dailyMacros);
+  return useAction(async (targets: DailyTargets) => {
+    await records.applyChanges(listCutPlanChanges(camp, targets, plan.maintenanceMacros, today));
     showToast({ message: getText('camp.cutPlan.appliedToast') });
   });
 }

@@ -89,7 +89,8 @@ describe('the figures behind a status', () => {
   });
 
   it.each([
-    [0.01, '1.00'],
+    [0, '0'],
+    [0.01, '1'],
     [0.01002, '1.01'],
   ])('show a weekly rate of %d as %s', (weeklyRate, expected) => {
     expect(formatRatePercent(weeklyRate)).toBe(expected);

@@ -47,11 +47,11 @@ describe('calculateReadiness', () => {
 
 describe('a day without a score', () => {
   it.each([
-    [[], {}, '3 more mornings'],
-    [[], USUAL, '2 more mornings'],
-    [[1], {}, '2 more mornings'],
+    [[], {}, '3 more morning check-ins'],
+    [[], USUAL, '2 more morning check-ins'],
+    [[1], {}, '2 more morning check-ins'],
     [[1], USUAL, '1 more morning'],
-    [[14], USUAL, '2 more mornings'],
+    [[14], USUAL, '2 more morning check-ins'],
     [[1, 2], {}, 'needs two of'],
     [[1, 2], { sleepMin: 400 }, 'needs two of'],
     [[1, 2], { restingHr: 50 }, 'needs two of'],

@@ -35,26 +35,27 @@ export function CurrentWeekCard({ camp, plan, week }: CurrentWeekCardProps): Rea
   const isApplied = (['kcal', ...MACRO_NAMES] as const).every(
     (name) => targets?.[name] === week.dailyMacros[name],
   );
-  const { value, unit } = getWeightQuantity(week.targetKg, weightUnit, 'down');
 
   return (
     <>
-      <Card>
-        <Metric
-          label={getText('camp.cutPlan.weekTarget')}
-          variant="metricLarge"
-          value={value}
-          unit={getText('camp.cutPlan.unitByDate', { unit, date: formatDate(week.endDate) })}
-        />
+      <Card
+        title={getText('camp.cutPlan.weekTarget')}
+        accessory={
+          <AppText variant="caption" color="muted">
+            {getText('camp.cutPlan.byDate', { date: formatDate(week.endDate) })}
+          </AppText>
+        }
+      >
+        <Metric variant="metricLarge" {...getWeightQuantity(week.targetKg, weightUnit, 'down')} />
       </Card>
       <Card title={getText('camp.cutPlan.eachDay')}>
         <MacroSummary macros={week.dailyMacros} />
-        {canApply && !isApplied && (
+        {canApply && targets && !isApplied && (
           <Button
             icon={NUTRITION_STYLES.food.icon}
             label={getText('camp.cutPlan.apply')}
             isLoading={application.isPending}
-            onPress={() => application.run(week.dailyMacros)}
+            onPress={() => application.run({ ...week.dailyMacros, waterMl: targets.waterMl })}
           />
         )}
         {isApplied && (

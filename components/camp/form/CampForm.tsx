@@ -9,8 +9,7 @@ import { Columns } from '@/components/ui/layout/Columns';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { useProfile } from '@/hooks/account/useProfile';
 import type { CampOverview } from '@/hooks/camp/useCamps';
-import { useSaveCamp } from '@/hooks/camp/useSaveCamp';
-import { useDeleteRecord } from '@/hooks/data/useRecords';
+import { useDeleteCamp, useSubmitCampForm } from '@/hooks/camp/useCampChanges';
 import { useToday } from '@/hooks/runtime/useClock';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { getText } from '@/i18n/getText';
@@ -32,8 +31,8 @@ export function CampForm({
   const { weightUnit } = useProfile();
   const today = useToday();
   const [original] = useState(camps.find(({ id }) => id === campId) ?? null);
-  const saveCamp = useSaveCamp(original);
-  const deleteRecord = useDeleteRecord();
+  const submitCamp = useSubmitCampForm(original);
+  const deleteCamp = useDeleteCamp();
 
   const otherCamps = camps.filter(({ id }) => id !== campId);
   const context = { original, otherCamps, latestKg: latestWeighIn?.kg, weightUnit };
@@ -59,8 +58,8 @@ export function CampForm({
     form.setValue('target', input, { shouldDirty: true, shouldValidate: true });
   }
 
-  async function deleteCamp(id: string): Promise<void> {
-    await deleteRecord('camp', id, getText('camp.form.deleted'));
+  async function deleteAndClose(id: string): Promise<void> {
+    await deleteCamp(id);
     navigation.popToTop();
   }
 
@@ -71,10 +70,10 @@ export function CampForm({
       title={getText(original ? 'camp.form.edit' : 'camp.form.create')}
       deletion={
         original
-          ? { label: getText('camp.form.delete'), onDelete: () => deleteCamp(original.id) }
+          ? { label: getText('camp.form.delete'), onDelete: () => deleteAndClose(original.id) }
           : undefined
       }
-      onSubmit={({ fields, currentKg }) => saveCamp(fields, currentKg)}
+      onSubmit={({ fields, currentKg }) => submitCamp(fields, currentKg)}
     >
       <Columns
         first={

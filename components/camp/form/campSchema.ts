@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
 import { createTextSchema, createWeightSchema } from '@/components/ui/fields/fieldSchemas';
-import type { CampFields } from '@/hooks/camp/useSaveCamp';
+import type { CampFields } from '@/hooks/camp/useCampChanges';
 import { formatDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { countCampDays, findOverlappingCamp } from '@/lib/domain/camp/camp';

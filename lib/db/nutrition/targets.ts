@@ -1,4 +1,4 @@
-import { between, desc, lte, sum } from 'drizzle-orm';
+import { between, desc, gt, lte, sum } from 'drizzle-orm';
 import { addLocalDays, type LocalDate } from '@/lib/domain/common/dates';
 import { TRAINING_WINDOW_DAYS } from '@/lib/domain/nutrition/energy';
 import {
@@ -7,8 +7,9 @@ import {
   getDefaultTargets,
   getEnergyInputs,
 } from '@/lib/domain/nutrition/targets';
-import type { Profile } from '@/types/records';
+import type { Profile, RecordChange } from '@/types/records';
 import type { QueryBuilder } from '../database';
+import { createChange } from '../records';
 import { weighIns } from '../schema/camp';
 import { nutritionTargets } from '../schema/nutrition';
 import { sessions } from '../schema/sessions';
@@ -53,4 +54,22 @@ export async function readDailyTargets(
   if (saved) return saved;
   const figures = await readBodyFigures(db, localDate);
   return getDefaultTargets(getEnergyInputs(profile, figures, localDate));
+}
+
+/** Sets `targets` from `startDate`. The targets that a cut plan scheduled take only the water. */
+export async function listTargetChanges(
+  db: QueryBuilder,
+  targets: DailyTargets,
+  startDate: LocalDate,
+): Promise<RecordChange[]> {
+  const scheduled = await db
+    .select()
+    .from(nutritionTargets)
+    .where(gt(nutritionTargets.id, startDate));
+  return [
+    createChange('nutrition_target', { ...targets, id: startDate }),
+    ...scheduled.map((row) =>
+      createChange('nutrition_target', { ...row, waterMl: targets.waterMl }),
+    ),
+  ];
 }
