@@ -88,7 +88,7 @@ export function createSampleRecords() {
       startKg: 70,
       phases: [],
     },
-    readiness: { id: '2027-01-12', localDate: '2027-01-12', score: 77 },
+    readiness: { id: '2027-01-12', localDate: '2027-01-12', sleepMin: 420 },
     personal_booking: {
       id: 'booking',
       type: 'pads',

@@ -5,6 +5,7 @@ import { MAX_IMPORT_BYTES } from '@/lib/domain/transfer/importError';
 import RECORD_SCHEMAS from '@/lib/domain/transfer/recordSchemas.generated.json';
 import { previewRestore, restoreBackup } from '@/lib/stores/transfer/restoreBackup';
 import { CancellationError } from '@/lib/stores/transfer/transferTask';
+import { createTestReadiness } from '../../helpers/camp';
 import { createTestProfile, createTestSession } from '../../helpers/records';
 import { listRecords, openTestRuntime } from '../../helpers/testRuntime';
 import { createTestTask, createTextFile } from '../../helpers/transfer';
@@ -80,6 +81,17 @@ describe("restore into another user's account", () => {
     const restoredCount = await restoreText(target, backupText);
 
     expect(await target.database.read((db) => countVersions(db, 'pending'))).toBe(restoredCount);
+  });
+
+  it('rescores a stored day whose baseline is restored', async () => {
+    for (const daysAgo of [31, 32])
+      await source.records.saveRecord('readiness', createTestReadiness({ daysAgo, restingHr: 50 }));
+    const day = createTestReadiness({ daysAgo: 30, sleepMin: 420, restingHr: 53 });
+    await target.records.saveRecord('readiness', day);
+
+    await restoreText(target, await exportBackupText());
+
+    expect(await listRecords(target, 'readiness')).toContainEqual({ ...day, score: 80 });
   });
 
   it('writes nothing the second time', async () => {

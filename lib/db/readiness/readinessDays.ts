@@ -61,16 +61,29 @@ export async function writeReadinessEntries(
   await writeReadinessChanges(db, changes, nowMs);
 }
 
-/** Also updates the scores of the changed days, and of the later days whose baseline holds them. */
+/** Also updates the scores that depend on `changes`. */
 export async function writeReadinessChanges(
   db: QueryBuilder,
   changes: RecordChange[],
   nowMs: number,
 ): Promise<void> {
-  const dates = changes.map(({ id }) => id).sort();
+  await writeChanges(db, changes, nowMs);
+  await updateDependentScores(
+    db,
+    changes.map(({ id }) => id),
+    nowMs,
+  );
+}
+
+/** Updates the scores of `changedDates`, and of the later days whose baseline holds them. */
+export async function updateDependentScores(
+  db: QueryBuilder,
+  changedDates: readonly LocalDate[],
+  nowMs: number,
+): Promise<void> {
+  const dates = [...changedDates].sort();
   const [startDate, lastDate] = [dates[0], dates.at(-1)];
   if (startDate === undefined || lastDate === undefined) return;
-  await writeChanges(db, changes, nowMs);
   await updateScores(db, { startDate, endDate: addLocalDays(lastDate, BASELINE_DAYS) }, nowMs);
 }
 
@@ -84,11 +97,13 @@ export async function updateScores(
     startDate: addLocalDays(startDate, -BASELINE_DAYS),
     endDate,
   });
-  const changes = days
-    .filter(({ localDate }) => localDate >= startDate)
-    .flatMap((day) => {
-      const { score } = calculateReadiness(day, days);
-      return score === day.score ? [] : createChange('readiness', { ...day, score });
-    });
+  const changes = days.flatMap((day, index) => {
+    if (day.localDate < startDate) return [];
+    const { score } = calculateReadiness(
+      day,
+      days.slice(Math.max(0, index - BASELINE_DAYS), index),
+    );
+    return score === day.score ? [] : createChange('readiness', { ...day, score });
+  });
   await writeChanges(db, changes, nowMs);
 }

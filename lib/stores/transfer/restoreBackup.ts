@@ -1,3 +1,4 @@
+import { updateDependentScores } from '@/lib/db/readiness/readinessDays';
 import { sessions } from '@/lib/db/schema/sessions';
 import type { RecordCounts } from '@/lib/db/transfer/exportQueries';
 import {
@@ -5,12 +6,11 @@ import {
   type RestoreStatus,
   writeRestoredRecords,
 } from '@/lib/db/transfer/restoreRecords';
+import type { LocalDate } from '@/lib/domain/common/dates';
 import type { InputFile } from '@/types/services/transfer';
 import type { UserContext } from '../userContext';
 import { readBackupBatches } from './readFile';
 import { reportProgress, type TransferTask } from './transferTask';
-
-type RestoreContext = Pick<UserContext, 'database' | 'userId'>;
 
 export interface RestoreOptions {
   restoresDeleted: boolean;
@@ -28,7 +28,7 @@ export interface RestorePreview {
 
 /** Validates the whole of `file` and compares it with the database. Writes nothing. */
 export async function previewRestore(
-  { database, userId }: RestoreContext,
+  { database, userId }: UserContext,
   file: InputFile,
   task: TransferTask,
 ): Promise<RestorePreview> {
@@ -66,21 +66,25 @@ export function listRestoredStatuses({
 
 /** Restores `file` in one transaction and returns the number of records written. */
 export function restoreBackup(
-  { database, userId }: RestoreContext,
+  { database, userId, services }: UserContext,
   file: InputFile,
   options: RestoreOptions,
   task: TransferTask,
 ): Promise<number> {
   const statuses = listRestoredStatuses(options);
   return database.write(async (db) => {
+    const readinessDates: LocalDate[] = [];
     let restoredCount = 0;
     for (const { records, fraction } of readBackupBatches(file)) {
       const compared = await compareRecords(db, userId, records);
       const restored = compared.filter((record) => statuses.includes(record.status));
       await writeRestoredRecords(db, restored);
+      for (const { type, id } of restored) if (type === 'readiness') readinessDates.push(id);
       restoredCount += restored.length;
       reportProgress(task, fraction);
     }
+    // Restored days and stored days can share a baseline.
+    await updateDependentScores(db, readinessDates, services.clock.now());
     return restoredCount;
   });
 }
