@@ -111,6 +111,10 @@ describe('CSV export', () => {
     expect((await exportCsvRows('route.csv')).map((row) => row.segment)).toEqual(['0', '0', '1']);
   });
 
+  it('writes an unknown accuracy as an empty cell', async () => {
+    expect((await exportCsvRows('route.csv'))[1]).toMatchObject({ lat: '51.50002', accuracyM: '' });
+  });
+
   it('writes weigh-ins that parseWeightCsv reads back', async () => {
     const { id, ...expected } = SAMPLES.weigh_in;
 
@@ -123,6 +127,16 @@ describe('CSV export', () => {
 describe('GPX export', () => {
   it('gives a point its time and the heart rate of that second', async () => {
     expect(await exportGpx()).toMatch(/<time>2027-01-05T06:00:02.900Z<\/time>.*<gpxtpx:hr>131</);
+  });
+
+  it('times the points on both sides of midnight', async () => {
+    await runtime.records.updateRecord('session', 'run', { startAt: '2027-01-05T23:59:58.500Z' });
+
+    expect((await exportGpx()).match(/(?<="><time>)[^<]+/g)).toEqual([
+      '2027-01-05T23:59:58.500Z',
+      '2027-01-06T00:00:00.000Z',
+      '2027-01-06T00:00:01.400Z',
+    ]);
   });
 
   it('omits the heart rate in a gap', async () => {

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { HeartRateSeries, RecordOf, RecordType, Round } from '@/types/records';
+import type { HeartRateSeries, RecordOf, RecordType, Round, Route, Session } from '@/types/records';
 
 /** Without it, Excel reads a CSV file in the computer's legacy encoding. */
 export const BYTE_ORDER_MARK = '\uFEFF';
@@ -20,7 +20,7 @@ const ROUND_FIELDS: (keyof Round)[] = [
 export interface CsvLayout<T = Record<string, unknown>> {
   baseName: string;
   header: string[];
-  listRows: (record: T) => unknown[][];
+  formatRecords: (records: T[]) => string;
 }
 
 /**
@@ -31,19 +31,17 @@ const EXPANDED_LAYOUTS: { [T in RecordType]?: CsvLayout<RecordOf<T>> } = {
   session: {
     baseName: 'round',
     header: ['sessionId', 'localDate', 'type', ...ROUND_FIELDS],
-    listRows: ({ id, localDate, type, rounds }) =>
-      rounds.map((round) => [id, localDate, type, ...ROUND_FIELDS.map((field) => round[field])]),
+    formatRecords: (sessions) => formatCsvRows(sessions.flatMap(listRoundRows)),
   },
   heart_rate_series: {
     baseName: 'heart_rate_series',
     header: ['sessionId', 'minute', ...SECONDS_OF_MINUTE.map((second) => `bpm${second}`)],
-    listRows: listMinuteRows,
+    formatRecords: (seriesList) => seriesList.map(formatMinuteRows).join(''),
   },
   route: {
     baseName: 'route',
     header: ['sessionId', 'segment', 'lat', 'lon', 'offsetSec', 'accuracyM'],
-    listRows: ({ id, segments }) =>
-      segments.flatMap((points, index) => points.map((point) => [id, index, ...point])),
+    formatRecords: (routes) => routes.map(formatPointRows).join(''),
   },
 };
 
@@ -52,7 +50,8 @@ export function listCsvLayouts(type: RecordType, fieldNames: string[]): CsvLayou
   const defaultLayout: CsvLayout = {
     baseName: type,
     header: fieldNames,
-    listRows: (record) => [fieldNames.map((name) => encodeCell(record[name]))],
+    formatRecords: (records) =>
+      formatCsvRows(records.map((record) => fieldNames.map((name) => encodeCell(record[name])))),
   };
   if (!expandedLayout) return [defaultLayout];
   return expandedLayout.baseName === type ? [expandedLayout] : [defaultLayout, expandedLayout];
@@ -67,10 +66,28 @@ function encodeCell(value: unknown): unknown {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
-function listMinuteRows({ id, bpmBySecond }: HeartRateSeries): unknown[][] {
-  return Array.from({ length: Math.ceil(bpmBySecond.length / 60) }, (_, minute) => [
-    id,
-    minute,
-    ...SECONDS_OF_MINUTE.map((second) => bpmBySecond[minute * 60 + second]),
-  ]);
+function listRoundRows({ id, localDate, type, rounds }: Session): unknown[][] {
+  return rounds.map((round) => [id, localDate, type, ...ROUND_FIELDS.map((field) => round[field])]);
+}
+
+// Series and routes hold millions of numbers, which need no escaping. Only their id goes through Papa Parse.
+function formatIdCell(id: string): string {
+  return formatCsvRows([[id]]).trimEnd();
+}
+
+function formatMinuteRows({ id, bpmBySecond }: HeartRateSeries): string {
+  const idCell = formatIdCell(id);
+  return Array.from({ length: Math.ceil(bpmBySecond.length / 60) }, (_, minute) => {
+    const values = SECONDS_OF_MINUTE.map((second) => bpmBySecond[minute * 60 + second]);
+    return `${idCell},${minute},${values.join(',')}\r\n`;
+  }).join('');
+}
+
+function formatPointRows({ id, segments }: Route): string {
+  const idCell = formatIdCell(id);
+  return segments
+    .map((points, index) =>
+      points.map((point) => `${idCell},${index},${point.join(',')}\r\n`).join(''),
+    )
+    .join('');
 }

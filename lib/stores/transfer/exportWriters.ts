@@ -49,11 +49,11 @@ export async function writeBackup(job: ExportJob): Promise<void> {
 export async function writeCsvArchive(job: ExportJob): Promise<void> {
   const zip = createZipWriter(job.file);
   for (const type of RECORD_TYPES) {
-    for (const { baseName, header, listRows } of listCsvLayouts(type, listFieldNames(type))) {
+    for (const { baseName, header, formatRecords } of listCsvLayouts(type, listFieldNames(type))) {
       const entry = zip.addEntry(`${baseName}.csv`);
       entry.appendText(BYTE_ORDER_MARK + formatCsvRows([header]));
       await visitPages(job, type, (rows) =>
-        entry.appendText(formatCsvRows(rows.flatMap(({ record }) => listRows(record)))),
+        entry.appendText(formatRecords(rows.map(({ record }) => record))),
       );
       entry.close();
     }

@@ -2,7 +2,8 @@ import { deflateSync, strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { OutputFile } from '@/types/services/transfer';
 
 // Compression runs on the JavaScript thread, so speed matters more than size.
-const COMPRESSION_LEVEL = 1;
+// `mem` 3 is a 64 KB hash table, which stays in the processor's cache. The default is 2 MB.
+const DEFLATE_OPTIONS = { level: 1, mem: 3 } as const;
 const DEFLATE_METHOD = 8;
 
 export interface ZipEntry {
@@ -25,7 +26,7 @@ class SingleChunkEntry extends ZipPassThrough {
   override compression = DEFLATE_METHOD;
 
   protected override process(chunk: Uint8Array, isFinal: boolean): void {
-    this.ondata(null, deflateSync(chunk, { level: COMPRESSION_LEVEL }), isFinal);
+    this.ondata(null, deflateSync(chunk, DEFLATE_OPTIONS), isFinal);
   }
 }
 
@@ -37,7 +38,7 @@ export function createZipWriter(file: OutputFile): ZipWriter {
   });
   return {
     addEntry(fileName) {
-      const entry = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
+      const entry = new ZipDeflate(fileName, DEFLATE_OPTIONS);
       zip.add(entry);
       return {
         appendText: (text) => entry.push(strToU8(text)),
