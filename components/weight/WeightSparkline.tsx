@@ -4,13 +4,15 @@ import type { ReactElement } from 'react';
 import { ChartCanvas } from '@/components/charts/ChartCanvas';
 import { LineMark } from '@/components/charts/marks';
 import { SIZE, SPACING } from '@/constants/layout';
-import { toEpochDay } from '@/lib/domain/weight/weightTrend';
+import { calculateWeightTrend, toWeightPoint } from '@/lib/domain/weight/weightTrend';
 import type { WeighIn, WeightUnit } from '@/types/records';
 
 import { describeWeighIns } from './weightText';
 
 const HEIGHT = SIZE.touchTarget;
 const STROKE_MARGIN = 2;
+/** Keeps a change of a few grams from filling the chart's height. */
+const MIN_SPAN_KG = 1;
 
 interface WeightSparklineProps {
   /** Oldest first, on at least two dates. */
@@ -19,8 +21,11 @@ interface WeightSparklineProps {
 }
 
 export function WeightSparkline({ weighIns, weightUnit }: WeightSparklineProps): ReactElement {
-  const lastKgByDay = new Map(weighIns.map(({ localDate, kg }) => [toEpochDay(localDate), kg]));
-  const getExtent = (values: number[]): number[] => [Math.min(...values), Math.max(...values)];
+  const points = calculateWeightTrend(weighIns.map(toWeightPoint));
+  const days = points.map(({ x }) => x);
+  const valuesKg = points.map(({ y }) => y);
+  const [minKg, maxKg] = [Math.min(...valuesKg), Math.max(...valuesKg)];
+  const paddingKg = Math.max(0, MIN_SPAN_KG - (maxKg - minKg)) / 2;
 
   return (
     <ChartCanvas summary={describeWeighIns(weighIns, weightUnit)} height={HEIGHT}>
@@ -31,12 +36,11 @@ export function WeightSparkline({ weighIns, weightUnit }: WeightSparklineProps):
           top: STROKE_MARGIN,
           bottom: HEIGHT,
         };
-        const scaleX = scaleLinear(getExtent([...lastKgByDay.keys()]), [plot.left, plot.right]);
-        const scaleY = scaleLinear(getExtent([...lastKgByDay.values()]), [
-          HEIGHT - SPACING.md,
-          plot.top,
-        ]);
-        const points = [...lastKgByDay].map(([x, y]) => ({ x, y }));
+        const scaleX = scaleLinear([Math.min(...days), Math.max(...days)], [plot.left, plot.right]);
+        const scaleY = scaleLinear(
+          [minKg - paddingKg, maxKg + paddingKg],
+          [HEIGHT - SPACING.md, plot.top],
+        );
         return <LineMark scales={{ plot, scaleX, scaleY }} points={points} color="blue" hasArea />;
       }}
     </ChartCanvas>
