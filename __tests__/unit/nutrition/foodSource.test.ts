@@ -29,8 +29,19 @@ describe('FoodSource.find', () => {
     ['jalapeno', 'Jalapeños'],
     ["shepherd's pie", 'Shepherd’s pie'],
     ['large ripe banana', 'Banana'],
+    ['gatorade', 'Sports drink'],
+    ['jelly babies', 'Jelly sweets'],
+    ['turkey sub', 'Turkey sandwich'],
+    ['ham sarnie', 'Ham sandwich'],
+    ['mac n cheese', 'Macaroni cheese'],
   ])('puts the obvious food first for "%s"', async (query, expected) => {
     expect((await source.find(query))[0].name).toBe(expected);
+  });
+
+  it('finds each food of a combination, and no part of a longer name', async () => {
+    const foods = await source.find('bagel with cream cheese');
+
+    expect(foods.map(({ name }) => name)).toEqual(['Cream cheese', 'Bagel']);
   });
 
   it.each(['', '%_"*', 'xylophone', 'constructor', UNKNOWN_BARCODE])(

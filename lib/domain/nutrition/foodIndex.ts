@@ -24,9 +24,16 @@ export interface FoodIndex {
 
 export function createFoodIndex(foods: readonly Food[]): FoodIndex {
   const namesByFood = foods.map((food) => [food.name, ...food.aliases].map(listSearchTerms));
-  const unspacedNamesByFood = foods.map((food) => [food.name, ...food.aliases].map(removeSpaces));
-  const index = new MiniSearch({ fields: ['text'], searchOptions: { combineWith: 'AND' } });
-  index.addAll(namesByFood.map((names, id) => ({ id, text: names.flat().join(' ') })));
+  let unspacedNamesByFood: string[][] | undefined;
+  // The terms are already normalized, so MiniSearch's Unicode tokenizer is not needed.
+  const index = new MiniSearch({
+    fields: ['text'],
+    tokenize: (text) => text.split(' '),
+    searchOptions: { combineWith: 'AND' },
+  });
+  index.addAll(
+    namesByFood.map((names, id) => ({ id, text: [...new Set(names.flat())].join(' ') })),
+  );
 
   const getNames = (result: SearchResult): string[][] => namesByFood[result.id] ?? [];
 
@@ -48,12 +55,15 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       .flatMap(({ id }) => foods[id] ?? []);
   }
 
+  /** Omits a name that is part of a longer one: "bagel and cream cheese" has no cream. */
   function searchContainedNames(queryTerms: string[]): SearchResult[] {
-    return index
-      .search(queryTerms.join(' '), { combineWith: 'OR' })
-      .filter((result) =>
-        getNames(result).some((name) => name.every((term) => queryTerms.includes(term))),
-      );
+    const listContainedNames = (result: SearchResult): string[][] =>
+      getNames(result).filter((name) => isSubset(name, queryTerms));
+    const results = index.search(queryTerms.join(' '), { combineWith: 'OR' });
+    const containedNames = results.flatMap(listContainedNames);
+    const isLongest = (name: string[]): boolean =>
+      !containedNames.some((other) => other.length > name.length && isSubset(name, other));
+    return results.filter((result) => listContainedNames(result).some(isLongest));
   }
 
   return {
@@ -62,9 +72,10 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       return rankResults(index.search(queryTerms.join(' '), { prefix: true }), queryTerms);
     },
     findSimilar(query) {
+      unspacedNamesByFood ??= foods.map((food) => [food.name, ...food.aliases].map(removeSpaces));
       const unspacedQuery = removeSpaces(query);
       const respacedFoods = foods.filter((_, id) =>
-        unspacedNamesByFood[id]?.includes(unspacedQuery),
+        unspacedNamesByFood?.[id]?.includes(unspacedQuery),
       );
       if (respacedFoods.length > 0) return respacedFoods;
       const queryTerms = listSearchTerms(query);
@@ -75,6 +86,10 @@ export function createFoodIndex(foods: readonly Food[]): FoodIndex {
       );
     },
   };
+}
+
+function isSubset(terms: string[], otherTerms: string[]): boolean {
+  return terms.every((term) => otherTerms.includes(term));
 }
 
 function removeSpaces(text: string): string {

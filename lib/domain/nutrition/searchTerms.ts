@@ -1,10 +1,15 @@
-const STOP_WORDS = new Set(['and', 'in', 'of', 'on', 'the', 'with']);
+const STOP_WORDS = new Set(['and', 'in', 'n', 'of', 'on', 'the', 'with']);
 
-/** Spellings that apply to every food. A food's other names are its aliases. */
+/** Maps a stem to the term that every food uses for it. A food's other names are its aliases. */
 const SYNONYMS = new Map([
+  ['avo', 'avocado'],
+  ['butti', 'sandwich'],
   ['canned', 'tinned'],
   ['chili', 'chilli'],
+  ['hoagi', 'sandwich'],
+  ['sarni', 'sandwich'],
   ['soy', 'soya'],
+  ['sub', 'sandwich'],
   ['yoghurt', 'yogurt'],
 ]);
 
