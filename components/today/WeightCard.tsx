@@ -76,5 +76,5 @@ export function WeightCard({ latestWeighIn }: { latestWeighIn: WeighIn | null })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm },
-  summary: { flexGrow: 1, gap: SPACING.sm },
+  summary: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'space-between' },
 });

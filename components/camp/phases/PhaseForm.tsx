@@ -52,6 +52,34 @@ export function PhaseForm({ camp }: { camp: Camp }): ReactElement {
   const setLengths = (value: PhaseLength[]): void =>
     form.reset({ lengths: value }, { keepDefaultValues: true });
 
+  const firstColumnCount = Math.ceil(phases.length / 2);
+  const phaseCards = phases.map((phase, index) => (
+    <Card key={index} label={formatPhaseDates(phase)} style={styles.phase}>
+      <Row gap="sm">
+        <FormTextField
+          name={`lengths.${index}.name`}
+          label={getText('camp.phases.name', { number: index + 1 })}
+          hidesLabel
+          isFlexible
+        />
+        <IconButton
+          icon={Trash}
+          label={getText('camp.phases.remove', { name: phase.name })}
+          isDisabled={lengths.length === 1}
+          onPress={() => setLengths(resizePhase(lengths, index, 0))}
+        />
+      </Row>
+      <RowList>
+        <Stepper
+          label={getText('camp.phases.days')}
+          value={countPhaseDays(phase)}
+          range={getPhaseDayRange(lengths, index)}
+          onChange={(dayCount) => setLengths(resizePhase(lengths, index, dayCount))}
+        />
+      </RowList>
+    </Card>
+  ));
+
   return (
     <FormScreen
       form={form}
@@ -65,62 +93,34 @@ export function PhaseForm({ camp }: { camp: Camp }): ReactElement {
         )
       }
     >
+      <Card>
+        <PhaseBar phases={phases} />
+        <AppText variant="caption" color="muted">
+          {getText('camp.phases.hint')}
+        </AppText>
+        <Row gap="sm">
+          <Button
+            variant="secondary"
+            size="small"
+            isFlexible
+            icon={Plus}
+            label={getText('camp.phases.add')}
+            isDisabled={lengths.length >= Math.min(MAX_PHASE_COUNT, countCampDays(camp))}
+            onPress={() => setLengths(splitLongestPhase(lengths, getText('camp.phases.newName')))}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            isFlexible
+            icon={RotateCcw}
+            label={getText('camp.phases.reset')}
+            onPress={() => setLengths(proposal)}
+          />
+        </Row>
+      </Card>
       <Columns
-        first={
-          <Card>
-            <PhaseBar phases={phases} />
-            <AppText variant="caption" color="muted">
-              {getText('camp.phases.hint')}
-            </AppText>
-            <Row gap="sm">
-              <Button
-                variant="secondary"
-                size="small"
-                isFlexible
-                icon={Plus}
-                label={getText('camp.phases.add')}
-                isDisabled={lengths.length >= Math.min(MAX_PHASE_COUNT, countCampDays(camp))}
-                onPress={() =>
-                  setLengths(splitLongestPhase(lengths, getText('camp.phases.newName')))
-                }
-              />
-              <Button
-                variant="secondary"
-                size="small"
-                isFlexible
-                icon={RotateCcw}
-                label={getText('camp.phases.reset')}
-                onPress={() => setLengths(proposal)}
-              />
-            </Row>
-          </Card>
-        }
-        second={phases.map((phase, index) => (
-          <Card key={index} label={formatPhaseDates(phase)} style={styles.phase}>
-            <Row gap="sm">
-              <FormTextField
-                name={`lengths.${index}.name`}
-                label={getText('camp.phases.name', { number: index + 1 })}
-                hidesLabel
-                isFlexible
-              />
-              <IconButton
-                icon={Trash}
-                label={getText('camp.phases.remove', { name: phase.name })}
-                isDisabled={lengths.length === 1}
-                onPress={() => setLengths(resizePhase(lengths, index, 0))}
-              />
-            </Row>
-            <RowList>
-              <Stepper
-                label={getText('camp.phases.days')}
-                value={countPhaseDays(phase)}
-                range={getPhaseDayRange(lengths, index)}
-                onChange={(dayCount) => setLengths(resizePhase(lengths, index, dayCount))}
-              />
-            </RowList>
-          </Card>
-        ))}
+        first={phaseCards.slice(0, firstColumnCount)}
+        second={phaseCards.slice(firstColumnCount)}
       />
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -31,17 +32,19 @@ export function SuggestionRow({
       subtitle={joinDetails(formatKcal(measured.kcal), formatFoodQuantity(measured))}
       trailing={
         entryCount > 0 ? (
-          <StatusBadge
-            tone="success"
-            label={getText('nutrition.search.entryCount', { count: entryCount })}
-          />
+          <View
+            accessible
+            role="img"
+            aria-label={getText('nutrition.search.entryCount', { count: entryCount })}
+          >
+            <StatusBadge tone="success" label={String(entryCount)} />
+          </View>
         ) : undefined
       }
       action={
         onLog && (
           <IconButton
             icon={Plus}
-
             label={getText('nutrition.search.log', { name: food.name })}
             onPress={() => onLog(measured)}
           />
