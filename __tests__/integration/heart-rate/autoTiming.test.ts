@@ -43,6 +43,17 @@ describe('auto-timing with a maxHr of 200', () => {
     expect(await listByStatus('recording')).toEqual([]);
   });
 
+  it('ignores the cool-down after roadwork', async () => {
+    const { startRecording, endRecording } = runtime.recordingStore.getState();
+    await startRecording({ mode: 'run', isIndoor: true, intervalSetup: null });
+    await sendReadings(runtime, 170, 10);
+    await endRecording('save');
+
+    await sendReadings(runtime, 120, 130);
+
+    expect(await listByStatus('recording')).toEqual([]);
+  });
+
   it('is off when the fighter has turned it off', async () => {
     await getStore().setEnabled(false);
 
@@ -84,10 +95,45 @@ describe('an auto-timed session', () => {
     expect(await listByStatus('draft')).toMatchObject([{ endMs: getReadingMs(180) }]);
   });
 
+  it('does not restart in the cool-down after the fighter finishes it', async () => {
+    getStore().closeSession();
+
+    await sendReadings(runtime, 120, 130);
+
+    expect(await listByStatus('recording')).toEqual([]);
+  });
+
   it('becomes a draft when the timer starts', async () => {
     await startTestTimer({}, runtime);
 
     expect(await listByStatus('draft')).toHaveLength(1);
+  });
+});
+
+describe('the cool-down after a final bell', () => {
+  beforeEach(async () => {
+    await startTestTimer({ roundCount: 1, workSec: 30 }, runtime);
+    await sendReadings(runtime, 180, 31);
+  });
+
+  it.each([
+    [140, 0],
+    [141, 1],
+  ])('at %i bpm after a low of 120 starts %i sessions', async (bpm, expected) => {
+    runtime.timerStore.getState().dismissResult();
+    await sendReadings(runtime, 120, 10);
+
+    await sendReadings(runtime, bpm, 121);
+
+    expect(await listByStatus('recording')).toHaveLength(expected);
+  });
+
+  it('ends after 20 minutes, also while the result is open', async () => {
+    runtime.fakes.clock.advanceTime(20 * 60_000);
+
+    await sendReadings(runtime, 110, 121);
+
+    expect(await listByStatus('recording')).toHaveLength(1);
   });
 });
 

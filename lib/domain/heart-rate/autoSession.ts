@@ -7,6 +7,8 @@ import { READING_TIMEOUT_SEC, STRAP_IDLE_TIMEOUT_MS } from './strapTiming';
 
 const START_DURATION_MS = 2 * 60_000;
 const END_DURATION_MS = 5 * 60_000;
+const COOL_DOWN_DURATION_MS = 20 * 60_000;
+const COOL_DOWN_RISE_BPM = 20;
 
 /** A session that the strap timed. */
 export interface AutoSession {
@@ -25,8 +27,16 @@ export interface AutoSessionConfirmation extends TimeInterval {
   type: SessionType;
 }
 
-export function isHighReading(bpm: number, maxHr: number): boolean {
-  return bpm > maxHr / 2;
+/** The time after a session, in which the heart rate falls but can stay above half of the maximum. */
+export interface CoolDown {
+  startMs: number;
+  minBpm: number;
+}
+
+/** Returns the bpm that a high reading exceeds. During `coolDown`, only a new rise is high. */
+export function getThresholdBpm(maxHr: number, coolDown: CoolDown | null, nowMs: number): number {
+  const isCoolingDown = coolDown && nowMs - coolDown.startMs < COOL_DOWN_DURATION_MS;
+  return Math.max(maxHr / 2, isCoolingDown ? coolDown.minBpm + COOL_DOWN_RISE_BPM : 0);
 }
 
 export function isAutoSessionOpen({ status }: AutoSession): boolean {

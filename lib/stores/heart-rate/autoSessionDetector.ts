@@ -11,10 +11,11 @@ import {
   applyReading,
   type AutoSession,
   closeAutoSession,
+  type CoolDown,
   createAutoSession,
+  getThresholdBpm,
   hasAutoSessionExpired,
   isAutoSessionOpen,
-  isHighReading,
 } from '@/lib/domain/heart-rate/autoSession';
 import type { HeartRateSample } from '@/lib/domain/heart-rate/series';
 import { logError } from '@/lib/logError';
@@ -27,6 +28,8 @@ interface AutoSessionDetector {
   processReading(reading: StrapReading): void;
   /** Ends the open session at its last reading. */
   closeSession(): void;
+  /** Also ends the open session. */
+  startCoolDown(): void;
 }
 
 /** Applies the auto-timing rule to readings and stores each step. It continues a session that an earlier process left open. */
@@ -38,6 +41,7 @@ export async function createAutoSessionDetector({
 }: UserContext): Promise<AutoSessionDetector> {
   const queueWrite = createWriteBatcher(database);
   let openSession: AutoSession | null = null;
+  let coolDown: CoolDown | null = null;
   let maxHr: number | undefined;
 
   async function loadMaxHr(): Promise<void> {
@@ -57,13 +61,20 @@ export async function createAutoSessionDetector({
     if (openSession) storeSession(closeAutoSession(openSession));
   }
 
+  function startCoolDown(): void {
+    closeSession();
+    coolDown = { startMs: clock.now(), minBpm: Infinity };
+  }
+
   function closeExpiredSession(): void {
     if (openSession && hasAutoSessionExpired(openSession, clock.now())) closeSession();
   }
 
   function processReading({ bpm, receivedAtMs }: StrapReading): void {
     closeExpiredSession();
-    const isHigh = maxHr !== undefined && isHighReading(bpm, maxHr);
+    if (openSession?.status === 'recording') coolDown = null;
+    if (coolDown) coolDown.minBpm = Math.min(coolDown.minBpm, bpm);
+    const isHigh = maxHr !== undefined && bpm > getThresholdBpm(maxHr, coolDown, receivedAtMs);
     if (!openSession && !isHigh) return;
     const session = openSession ?? createAutoSession(createId(), receivedAtMs);
     const offsetSec = Math.floor((receivedAtMs - session.startMs) / 1000);
@@ -86,5 +97,5 @@ export async function createAutoSessionDetector({
       if (wasWritten(profiles)) loadMaxHr().catch(logError);
     }),
   );
-  return { processReading, closeSession };
+  return { processReading, closeSession, startCoolDown };
 }

@@ -13,10 +13,8 @@ import {
   buildStrapSession,
 } from '@/lib/domain/heart-rate/autoSession';
 import { logError } from '@/lib/logError';
-import type { UserContext } from '../userContext';
+import type { TimerHeartRateContext } from '../timer/timerHeartRate';
 import { createAutoSessionDetector } from './autoSessionDetector';
-import type { HeartRateRecorder } from './heartRateRecorder';
-import type { StrapStatus } from './strapStore';
 
 export interface AutoTimingStatus {
   isEnabled: boolean;
@@ -32,14 +30,13 @@ export interface AutoTimingStatus {
 
 /** Times sessions from the strap while no timer or run is active. */
 export async function createAutoTimingStore(
-  context: UserContext,
-  strapStore: StoreApi<StrapStatus>,
-  recorder: HeartRateRecorder,
+  context: TimerHeartRateContext,
 ): Promise<StoreApi<AutoTimingStatus>> {
-  const { database, activityStore, addCleanup } = context;
+  const { database, activityStore, heartRateRecorder, strapStore, timerStore, addCleanup } =
+    context;
   for (const { id } of await database.read((db) => listAutoSessions(db, ['discarded'])))
     await database.write((db) => deleteAutoSession(db, id)).catch(logError);
-  const { processReading, closeSession } = await createAutoSessionDetector(context);
+  const { processReading, closeSession, startCoolDown } = await createAutoSessionDetector(context);
   const isStoredOn = await database.read((db) => readLocalValue(db, IS_AUTO_TIMING_ON));
 
   const store = createStore<AutoTimingStatus>((set) => ({
@@ -49,12 +46,12 @@ export async function createAutoTimingStore(
       if (!isEnabled) closeSession();
       return database.write((db) => writeLocalValue(db, IS_AUTO_TIMING_ON, isEnabled));
     },
-    closeSession,
+    closeSession: startCoolDown,
     confirmDraft: (draft, confirmation) =>
       database.write(async (db) => {
         const startOffsetSec = Math.round((confirmation.startMs - draft.startMs) / 1000);
         if (!(await findRecord(db, 'session', draft.id)))
-          await recorder.writeSession(db, buildStrapSession(draft, confirmation), {
+          await heartRateRecorder.writeSession(db, buildStrapSession(draft, confirmation), {
             startOffsetSec,
           });
         await deleteAutoSession(db, draft.id);
@@ -66,8 +63,10 @@ export async function createAutoTimingStore(
 
   addCleanup(
     strapStore.getState().subscribeToReadings((reading) => {
-      if (store.getState().isEnabled && activityStore.getState().activity === null)
-        processReading(reading);
+      // The timer's activity lasts until its result is dismissed, which can be hours after its run.
+      const isActive = timerStore.getState().run || activityStore.getState().activity === 'run';
+      if (isActive) startCoolDown();
+      else if (store.getState().isEnabled) processReading(reading);
     }),
   );
   addCleanup(

@@ -15,7 +15,7 @@ export interface RoundPeakStatus {
   peakBpm: number | null;
 }
 
-interface TimerHeartRateContext extends UserContext {
+export interface TimerHeartRateContext extends UserContext {
   heartRateRecorder: HeartRateRecorder;
   strapStore: StoreApi<StrapStatus>;
   timerStore: StoreApi<TimerStatus>;

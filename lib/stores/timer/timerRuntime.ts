@@ -35,6 +35,6 @@ export async function createTimerRuntime(context: UserContext): Promise<TimerRun
   return {
     ...stores,
     roundPeakStore: await startTimerHeartRate({ ...context, ...stores }),
-    autoTimingStore: await createAutoTimingStore(context, strapStore, heartRateRecorder),
+    autoTimingStore: await createAutoTimingStore({ ...context, ...stores }),
   };
 }
