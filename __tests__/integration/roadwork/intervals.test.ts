@@ -31,6 +31,18 @@ describe('interval roadwork', () => {
     ]);
   });
 
+  it('plays the final bell before it stops the audio session', async () => {
+    const recorder = await startIntervals();
+    let lastCueAtStop;
+    jest.spyOn(recorder.fakes.cuePlayer, 'stopAudioSession').mockImplementation(() => {
+      lastCueAtStop = listCues(recorder).at(-1);
+    });
+
+    await recorder.advanceTime(200);
+
+    expect(lastCueAtStop).toBe('final_bell');
+  });
+
   it('saves a result for each step, interpolated at its boundary', async () => {
     const recorder = await startIntervals();
     await recorder.advanceTime(230, { speedMps: 3 });

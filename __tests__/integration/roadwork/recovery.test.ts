@@ -99,3 +99,16 @@ describe('full storage', () => {
     expect(await recorder.saveSession()).toMatchObject({ distanceM: expect.closeTo(200, 0) });
   });
 });
+
+describe('a device clock that is set back by an hour', () => {
+  it('does not interrupt the recording', async () => {
+    const recorder = await startTestRecording({ isIndoor: true });
+    await recorder.advanceTime(100);
+
+    recorder.fakes.clock.advanceTime(-3_600_000);
+    recorder.getState().processTick();
+    await recorder.advanceTime(50);
+
+    expect(await recorder.saveSession()).toMatchObject({ durationSec: 150 });
+  });
+});

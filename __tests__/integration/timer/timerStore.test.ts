@@ -126,6 +126,27 @@ describe('timer store', () => {
     });
   });
 
+  it.each([
+    [['pauseTimer', 'skipPhase'], []],
+    [['pauseTimer', 'skipPhase', 'resumeTimer'], ['round_start']],
+  ])('after %j in the preparation, has played %j', async (actions, expected) => {
+    const { fakes, timer } = await startTestTimer({ preparationSec: 10 });
+
+    for (const action of actions) await timer[action]();
+
+    expect(listCues(fakes)).toEqual(expected);
+  });
+
+  it('does not offer to retry a save after a failed discard', async () => {
+    const { fakes, timer, timerStore } = await startTestTimer();
+    await timer.pauseTimer();
+    fakes.databaseFiles.controls.setState({ isDiskFull: true });
+
+    await expect(timer.discardRun()).rejects.toThrow();
+
+    expect(timerStore.getState().hasSaveFailed).toBe(false);
+  });
+
   it('keeps the rounds for a retry when the save at the final bell fails', async () => {
     jest.spyOn(console, 'error').mockImplementation();
     const runtime = await startTestTimer();
@@ -136,5 +157,30 @@ describe('timer store', () => {
     await runtime.timer.saveRun();
 
     expect(await listRecords(runtime, 'session')).toMatchObject([{ durationSec: 660 }]);
+  });
+});
+
+describe('a device clock that is set back by an hour', () => {
+  it('does not move a running timer', async () => {
+    const { fakes, timer, timerStore } = await startTestTimer();
+    await runSeconds(270);
+
+    fakes.clock.advanceTime(-3_600_000);
+    timer.processTick();
+    await runSeconds(10);
+
+    expect(timerStore.getState().state.elapsedMs).toBe(280_000);
+  });
+
+  it('does not move a paused timer', async () => {
+    const { fakes, timer, timerStore } = await startTestTimer();
+    await runSeconds(270);
+    await timer.pauseTimer();
+
+    fakes.clock.advanceTime(-3_600_000);
+    await timer.resumeTimer();
+    await runSeconds(10);
+
+    expect(timerStore.getState().state.elapsedMs).toBe(280_000);
   });
 });

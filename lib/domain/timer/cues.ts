@@ -28,7 +28,9 @@ export function getDueCue(
 
   if (current.isFinished)
     return previous?.isFinished ? null : selectIfOnTime('final_bell', phase.endMs);
-  if (previous?.phase.index !== phase.index)
+  // A phase that begins during a pause, after a skip, gets its bell on resume.
+  if (current.isPaused) return null;
+  if (previous?.phase.index !== phase.index || previous.isPaused)
     return selectIfOnTime(CUE_BY_PHASE[phase.kind], phase.startMs);
   if (current.isWarning && !previous.isWarning)
     return selectIfOnTime('warning', phase.endMs - WARNING_MS);

@@ -46,8 +46,20 @@ export function resumeRun(run: TimerRun, nowMs: number): TimerRun {
 
 /** Returns the position in the schedule: the time since the start, without pauses. */
 export function getElapsedMs(run: TimerRun, nowMs: number): number {
-  const pausedMs = sumBy(run.pauses, (pause) => (pause.endMs ?? nowMs) - pause.startMs);
-  return Math.max(0, nowMs - run.startedAtMs - pausedMs);
+  return Math.max(0, nowMs - run.startedAtMs - getPausedMs(run, nowMs));
+}
+
+/** Moves `run` back with a device clock that was set back, so that it continues from `minElapsedMs`. Otherwise returns `run` itself. */
+export function alignRunWithClock(run: TimerRun, minElapsedMs: number, nowMs: number): TimerRun {
+  const startedAtMs = nowMs - minElapsedMs - getPausedMs(run, nowMs);
+  const shiftMs = startedAtMs - run.startedAtMs;
+  if (shiftMs >= 0) return run;
+  const pauses = run.pauses.map((pause) =>
+    pause.endMs === null
+      ? pause
+      : { startMs: pause.startMs + shiftMs, endMs: pause.endMs + shiftMs },
+  );
+  return { ...run, startedAtMs, pauses };
 }
 
 /** Returns the instant at which the run reaches `elapsedMs`, given its completed pauses. */
@@ -57,4 +69,8 @@ export function getInstantMs(run: TimerRun, elapsedMs: number): number {
     if (endMs !== null && startMs <= instantMs) instantMs += endMs - startMs;
   }
   return instantMs;
+}
+
+function getPausedMs({ pauses }: TimerRun, nowMs: number): number {
+  return sumBy(pauses, ({ startMs, endMs }) => (endMs ?? nowMs) - startMs);
 }

@@ -77,6 +77,15 @@ export function startRecordingEffects(
       return () => setUpdatesNeeded(false);
     },
   );
+  // Subscribed before the audio session's effect, so that the session outlasts the final bell.
+  addCleanup(
+    recordingStore.subscribe((status, previous) => {
+      const cue =
+        selectRunningRecording(status) &&
+        getIntervalCue(previous.intervalProgress, status.intervalProgress);
+      if (cue) cuePlayer.playCue(cue).catch(logError);
+    }),
+  );
   // Only intervals hold an audio session, which costs battery and can duck the user's music.
   addEffect(
     (status) => selectRunningRecording(status) !== null && status.intervalProgress !== null,
@@ -86,14 +95,6 @@ export function startRecordingEffects(
     },
   );
 
-  addCleanup(
-    recordingStore.subscribe((status, previous) => {
-      const cue =
-        selectRunningRecording(status) &&
-        getIntervalCue(previous.intervalProgress, status.intervalProgress);
-      if (cue) cuePlayer.playCue(cue).catch(logError);
-    }),
-  );
   addCleanup(location.subscribeToUpdates(addFixes));
   // Also stops the updates of a killed process whose recording does not continue.
   void refreshAccess();

@@ -11,6 +11,7 @@ import {
 } from '@/lib/domain/roadwork/recording/intervalProgress';
 import { getLiveMetrics, type LiveMetrics } from '@/lib/domain/roadwork/recording/liveMetrics';
 import {
+  alignRecordingWithClock,
   createRecording,
   getOffsetSec,
   isRecordingPaused,
@@ -67,6 +68,7 @@ export async function createRecordingStore(
   const loaded = await loadRecording(context);
   // Null while idle and while the final transaction runs, so that no later write revives the recording.
   let buffer: RouteBuffer | null = loaded?.buffer ?? null;
+  let publishedOffsetSec = 0;
 
   const store = createStore<RecordingStatus>((_set, get) => ({
     ...IDLE_STATUS,
@@ -96,6 +98,7 @@ export async function createRecordingStore(
     { tracker }: RouteBuffer,
     offsetSec: number,
   ): void {
+    publishedOffsetSec = offsetSec;
     store.setState(({ drawnTrack }) => ({
       recording,
       metrics: getLiveMetrics(recording, tracker, offsetSec),
@@ -119,11 +122,9 @@ export async function createRecordingStore(
   ): Promise<void> {
     const previous = store.getState().recording;
     if (!previous || !buffer) return;
-    const offsetSec = getOffsetSec(previous, clock.now());
-    const recording = update(
-      advanceIntervals(previous, buffer.tracker.track, offsetSec),
-      offsetSec,
-    );
+    const aligned = alignRecordingWithClock(previous, publishedOffsetSec, clock.now());
+    const offsetSec = getOffsetSec(aligned, clock.now());
+    const recording = update(advanceIntervals(aligned, buffer.tracker.track, offsetSec), offsetSec);
     publishRecording(recording, buffer, offsetSec);
     if (recording !== previous || buffer.unsavedPoints.length > 0)
       await persistRecording(recording, buffer);

@@ -5,6 +5,7 @@ import { ACTIVE_TIMER_RUN } from '@/lib/db/timer/timerValues';
 import { getDueCue } from '@/lib/domain/timer/cues';
 import { listPauseOffsetsSec } from '@/lib/domain/timer/sampleOffsets';
 import {
+  alignRunWithClock,
   createTimerRun,
   getElapsedMs,
   isRunPaused,
@@ -99,6 +100,9 @@ export async function createTimerStore(
     const { run, state: previous } = store.getState();
     if (!run || previous?.isFinished) return;
     const nowMs = clock.now();
+    const alignedRun = alignRunWithClock(run, previous?.elapsedMs ?? 0, nowMs);
+    if (alignedRun !== run) return void storeRun(alignedRun).catch(logError);
+
     const state = getTimerState(run, nowMs, schedule);
     if (state.phase === previous?.phase && state.phaseRemainingSec === previous.phaseRemainingSec)
       return;
@@ -126,7 +130,7 @@ export async function createTimerStore(
         hasSaveFailed: false,
       });
     } catch (error) {
-      store.setState({ hasSaveFailed: true });
+      store.setState({ hasSaveFailed: shouldSave });
       throw error;
     } finally {
       setTicking(false);

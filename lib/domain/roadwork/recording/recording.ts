@@ -54,6 +54,16 @@ export function getOffsetSec({ startMs }: Recording, instantMs: number): number 
   return Math.min(MAX_SESSION_SEC, (instantMs - startMs) / 1000);
 }
 
+/** Moves the start back with a device clock that was set back, so that offsets continue from `minOffsetSec`. Otherwise returns `recording` itself. */
+export function alignRecordingWithClock(
+  recording: Recording,
+  minOffsetSec: number,
+  nowMs: number,
+): Recording {
+  const startMs = nowMs - Math.round(minOffsetSec * 1000);
+  return startMs < recording.startMs ? { ...recording, startMs } : recording;
+}
+
 export function isRecordingPaused({ spans }: Recording): boolean {
   return spans.at(-1)?.endSec !== null;
 }
