@@ -25,7 +25,9 @@ function renderBanner(isStale) {
     ...Object.fromEntries(VIEWS.map((name) => [name, name])),
     ...Object.fromEntries(MODIFIERS.map((name) => [name, () => name])),
   });
-  return JSON.stringify(renderLayout(ROUND_CONTENT, { isStale }).banner);
+  return JSON.stringify(
+    renderLayout({ ...ROUND_CONTENT, totalEndMs: 421_000 }, { isStale }).banner,
+  );
 }
 
 describe('the Live Activity layout', () => {

@@ -1,4 +1,5 @@
 import { getPermissionsAsync } from 'expo-notifications';
+import { AppState } from 'react-native';
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit';
 import { createLockScreen } from '@/lib/adapters/timer/lockScreen';
 import { ROUND_CONTENT } from './lockScreenContent';
@@ -63,6 +64,18 @@ describe('the Android lock screen', () => {
     await lockScreen.hideActivity();
 
     expect(notifee.stopForegroundService).not.toHaveBeenCalled();
+    expect(getNotification().android.foregroundServiceTypes).toEqual([CONNECTED_DEVICE]);
+  });
+
+  it('starts a service that was refused in the background once the app is visible', async () => {
+    await lockScreen.hideActivity();
+    notifee.displayNotification.mockRejectedValueOnce(new Error('start not allowed'));
+    await lockScreen.setStrapNotice({ title: 'Strap connected', detail: '' }).catch(jest.fn());
+    notifee.displayNotification.mockClear();
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+    await new Promise(setImmediate);
+
     expect(getNotification().android.foregroundServiceTypes).toEqual([CONNECTED_DEVICE]);
   });
 

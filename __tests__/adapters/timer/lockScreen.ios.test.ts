@@ -42,6 +42,25 @@ describe('the iOS lock screen', () => {
     );
   });
 
+  it('keeps a circuit of 600 rounds within the 4 KB limit of a Live Activity', async () => {
+    const segments = new Array(600).fill(ROUND_CONTENT.segments[0]);
+
+    await lockScreen.showActivity({ ...ROUND_CONTENT, segments });
+
+    expect(JSON.stringify(factory.start.mock.lastCall[0]).length).toBeLessThan(4000);
+  });
+
+  it.each([
+    [181_001, 'passive'],
+    [241_000, 'active'],
+  ])('posts a countdown that moves from 181000 to %i ms as %s', async (endMs, expected) => {
+    await lockScreen.showActivity(ROUND_CONTENT);
+
+    await lockScreen.showActivity({ ...ROUND_CONTENT, clock: { startMs: 11_000, endMs } });
+
+    expect(scheduleNotificationAsync.mock.lastCall[0].content.interruptionLevel).toBe(expected);
+  });
+
   it('updates the Live Activity that exists', async () => {
     factory.getInstances.mockReturnValue([instance]);
 

@@ -14,6 +14,7 @@ import type { LockScreenContent } from '@/types/services/timer';
 
 interface LiveActivityProps extends LockScreenContent {
   tintColor: string;
+  totalEndMs: number | null;
   totalLabel: string;
 }
 
@@ -27,11 +28,11 @@ export function renderLiveActivity(
 ): LiveActivityLayout {
   'widget';
   const maxCountUpMs = 24 * 60 * 60 * 1000;
-  const maxSegmentCount = 30;
   const maxNumberedSegmentCount = 15;
-  const lastSegment = props.segments[props.segments.length - 1];
   const totalClock =
-    props.clock && lastSegment ? { startMs: props.clock.startMs, endMs: lastSegment.endMs } : null;
+    props.clock && props.totalEndMs
+      ? { startMs: props.clock.startMs, endMs: props.totalEndMs }
+      : null;
   const clock = environment.isStale ? totalClock : props.clock;
   const staleDetail = totalClock ? props.totalLabel : '';
 
@@ -66,7 +67,7 @@ export function renderLiveActivity(
   );
   const segments = (
     <HStack spacing={3}>
-      {(props.segments.length <= maxSegmentCount ? props.segments : []).map((segment, index) => (
+      {props.segments.map((segment, index) => (
         <VStack key={index} spacing={2}>
           <ProgressView
             timerInterval={{ lower: new Date(segment.startMs), upper: new Date(segment.endMs) }}

@@ -1,4 +1,5 @@
 import { getPermissionsAsync, PermissionStatus } from 'expo-notifications';
+import { AppState } from 'react-native';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
@@ -64,6 +65,10 @@ export function createLockScreen(): LockScreen {
     });
   }
 
+  // Android refuses to start the service for a strap that connects in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') enqueueTask(updateNotification).catch(logError);
+  });
   // Removes the notification of a process that was killed.
   enqueueTask(updateNotification).catch(logError);
 

@@ -16,6 +16,10 @@ import { renderLiveActivity } from './liveActivityLayout';
 import { requestNotificationPermission } from './notificationPermission';
 
 const NOTIFICATION_ID = 'activity';
+/** More do not fit the banner, and ActivityKit refuses a state over 4 KB. */
+const MAX_SEGMENT_COUNT = 30;
+/** Roadwork computes the end of one countdown again for each update. */
+const COUNTDOWN_TOLERANCE_MS = 1000;
 
 export function createLockScreen(): LockScreen {
   const enqueueTask = createTaskQueue();
@@ -25,7 +29,9 @@ export function createLockScreen(): LockScreen {
   async function updateLiveActivity(content: LockScreenContent): Promise<void> {
     const props = {
       ...content,
+      segments: content.segments.length <= MAX_SEGMENT_COUNT ? content.segments : [],
       tintColor: DARK_COLORS.green,
+      totalEndMs: content.segments.at(-1)?.endMs ?? null,
       totalLabel: getText('timer.lockScreen.totalLeft'),
     };
     const staleDate = content.clock?.endMs ? new Date(content.clock.endMs) : undefined;
@@ -36,6 +42,7 @@ export function createLockScreen(): LockScreen {
   }
 
   function showActivity(content: LockScreenContent): Promise<void> {
+    const isNewCountdown = hasNewCountdown(currentContent, content);
     currentContent = content;
     return enqueueTask(async () => {
       // start() throws when Live Activities are disabled. The notification does not depend on it.
@@ -48,7 +55,7 @@ export function createLockScreen(): LockScreen {
           body: content.detail,
           sound: false,
           // Only a new countdown lights the screen.
-          interruptionLevel: content.clock?.endMs ? 'active' : 'passive',
+          interruptionLevel: isNewCountdown ? 'active' : 'passive',
         },
         trigger: null,
       });
@@ -82,4 +89,12 @@ export function createLockScreen(): LockScreen {
       (await getPermissionsAsync()).status === PermissionStatus.DENIED ? ['notifications'] : [],
     openRestrictionSettings: () => openSettings(),
   };
+}
+
+function hasNewCountdown(
+  previous: LockScreenContent | null,
+  { clock }: LockScreenContent,
+): boolean {
+  if (!clock?.endMs) return false;
+  return Math.abs(clock.endMs - (previous?.clock?.endMs ?? 0)) > COUNTDOWN_TOLERANCE_MS;
 }
