@@ -1,9 +1,9 @@
+const { APPLICATION_ID } = require('./config/applicationId');
 const { version } = require('./package.json');
 
 const ACCENT_COLOR = '#D2042D';
-const APPLICATION_ID = 'app.roundbook';
 
-// Each area lists its config plugins, and optionally androidPermissions and infoPlist entries.
+// Each area lists its config plugins, and optionally androidPermissions and notificationSounds.
 const areas = [
   require('./config/timer'),
   require('./config/roadwork'),
@@ -27,7 +27,6 @@ module.exports = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: Object.assign({}, ...areas.map((area) => area.infoPlist)),
   },
   android: {
     package: APPLICATION_ID,
@@ -39,6 +38,7 @@ module.exports = {
     permissions: areas.flatMap((area) => area.androidPermissions ?? []),
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },

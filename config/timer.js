@@ -1,3 +1,4 @@
+const { APPLICATION_ID } = require('./applicationId');
 const { MICROPHONE_PERMISSION } = require('./speech');
 
 module.exports = {
@@ -23,7 +24,7 @@ module.exports = {
     ],
     [
       'expo-widgets',
-      { bundleIdentifier: 'app.roundbook.widgets', groupIdentifier: 'group.app.roundbook' },
+      { bundleIdentifier: `${APPLICATION_ID}.widgets`, groupIdentifier: `group.${APPLICATION_ID}` },
     ],
   ],
 };

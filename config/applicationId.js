@@ -1,0 +1,2 @@
+/** The iOS bundle identifier and the Android package. */
+module.exports = { APPLICATION_ID: 'app.roundbook' };
