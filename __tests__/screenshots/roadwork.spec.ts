@@ -13,6 +13,7 @@ import {
 } from '../helpers/browser/app';
 import { captureScreen } from '../helpers/browser/captureScreen';
 import { getRouteMap, recordRoadwork, saveRoadwork } from '../helpers/browser/roadwork';
+import { pairStrap } from '../helpers/browser/strap';
 
 const TALL_VIEWPORTS = { tall: { width: 390, height: 1700 } };
 
@@ -75,14 +76,11 @@ test('roadwork history', async ({ page }) => {
 
 test('roadwork intervals', async ({ page }) => {
   await launchAsNewUser(page, { tier: 'pro' });
+  await pairStrap(page);
   await openTab(page, 'Run');
   await pressButton(page, /^Build intervals/);
   await captureScreen(page, 'roadwork/interval-builder');
   await pressButton(page, 'Save');
-  await pressButton(page, /^Chest strap/);
-  await pressButton(page, 'Find my strap');
-  await pressButton(page, /Polar H10/);
-  await pressButton(page, 'Back');
   await recordRoadwork(page, 40, 'Start intervals');
   await runWithFakes(page, ({ clock, heartRateMonitor }) => {
     for (let packetIndex = 0; packetIndex < 200; packetIndex++) {

@@ -7,7 +7,6 @@ import { formatDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { getAverageRecoveryBpm } from '@/lib/domain/heart-rate/sessionHeartRate';
 import type { Session } from '@/types/records';
-import { formatChange } from './formatChange';
 
 const FIGURES = [
   { name: 'average', getValue: (session: Session) => session.avgHr },
@@ -52,4 +51,10 @@ export function ComparisonCard({
       </Row>
     </Card>
   );
+}
+
+/** Formats a difference with its sign, using the typographic minus. */
+function formatChange(change: number): string {
+  if (change === 0) return '0';
+  return change > 0 ? `+${change}` : `−${-change}`;
 }

@@ -11,7 +11,6 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { getText, type TextKey } from '@/i18n/getText';
 import { findComparableRound, RECOVERY_SEC } from '@/lib/domain/heart-rate/sessionHeartRate';
 import type { Round } from '@/types/records';
-import { formatChange } from './formatChange';
 
 const FULL_BAR_RECOVERY_BPM = 45;
 const COLUMN_FLEXES = { round: [3.6, 3.4, 3.4, 6.6], station: [6, 3.4, 3.4, 4.4] };
@@ -51,11 +50,7 @@ export function RoundTable({
                       fraction={round.recoveryBpm / FULL_BAR_RECOVERY_BPM}
                     />
                   </Stack>
-                  <Figure
-                    value={round.recoveryBpm}
-                    previousValue={previous?.recoveryBpm}
-                    formatValue={(bpm) => formatChange(-bpm)}
-                  />
+                  <Figure value={round.recoveryBpm} previousValue={previous?.recoveryBpm} />
                 </Row>
               ) : (
                 <AppText variant="caption" color="muted">
@@ -91,22 +86,15 @@ function TableRow({ kind, children }: { kind: RowKind; children: ReactNode[] }):
 interface FigureProps {
   value?: number | null;
   previousValue?: number | null;
-  formatValue?: (value: number) => string;
 }
 
-function Figure({
-  value = null,
-  previousValue = null,
-  formatValue = String,
-}: FigureProps): ReactElement {
+function Figure({ value = null, previousValue = null }: FigureProps): ReactElement {
   return (
     <View style={styles.figure}>
-      <AppText variant="rowTitle">
-        {value === null ? getText('common.noValue') : formatValue(value)}
-      </AppText>
+      <AppText variant="rowTitle">{value ?? getText('common.noValue')}</AppText>
       {previousValue !== null && (
         <AppText variant="axis" color="muted">
-          {getText('timer.analysis.previous', { value: formatValue(previousValue) })}
+          {getText('timer.analysis.previous', { value: previousValue })}
         </AppText>
       )}
     </View>

@@ -38,7 +38,13 @@ export function SplitsCard({
       speedMps: getAverageSpeedMps(distanceM, durationSec) ?? 0,
       bpm: series && getAverageBpm(series, startOffsetSec, endOffsetSec),
     }));
-  const topSpeedMps = Math.max(...rows.map(({ speedMps }) => speedMps));
+  // The last partial split is too short to count as the fastest, unless it is the only one.
+  const fullSplitCount = splits.filter(
+    ({ distanceM }) => distanceM >= METERS_PER_UNIT[distanceUnit],
+  ).length;
+  const topSpeedMps = Math.max(
+    ...rows.slice(0, fullSplitCount || 1).map(({ speedMps }) => speedMps),
+  );
   const paceUnit = findPaceQuantity(topSpeedMps, distanceUnit, mode)?.unit;
   return (
     <Card
@@ -57,7 +63,7 @@ export function SplitsCard({
           <AppText variant="rowTitle" style={styles.pace}>
             {findPaceQuantity(speedMps, distanceUnit, mode)?.value ?? getText('common.noValue')}
           </AppText>
-          <Stack isFlexible style={speedMps < topSpeedMps && styles.slowerBar}>
+          <Stack isFlexible style={speedMps !== topSpeedMps && styles.dimmedBar}>
             <ProgressBar
               color="green"
               height={12}
@@ -78,6 +84,6 @@ export function SplitsCard({
 const styles = StyleSheet.create({
   label: { minWidth: 30 },
   pace: { minWidth: 44 },
-  slowerBar: { opacity: 0.6 },
+  dimmedBar: { opacity: 0.6 },
   bpm: { minWidth: 58, textAlign: 'right' },
 });

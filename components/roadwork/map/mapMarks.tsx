@@ -9,11 +9,13 @@ import {
   listDistanceMarkers,
   type MapProjection,
 } from '@/lib/domain/roadwork/mapLayout';
-import type { Track } from '@/lib/domain/roadwork/track';
+import type { Track, TrackVertex } from '@/lib/domain/roadwork/track';
 
 export const SCALE_BAR_HEIGHT = 14;
 
 const MAX_SCALE_BAR_WIDTH = 110;
+/** In pixels. The finish marker would cover the number of a nearer distance marker. */
+const MIN_FINISH_CLEARANCE = 18;
 
 interface MarkerProps {
   track: Track;
@@ -22,8 +24,10 @@ interface MarkerProps {
 
 export function DistanceMarkers({ track, projection }: MarkerProps): ReactElement[] {
   const { colors } = useTheme();
-  return listDistanceMarkers(track, useProfile().distanceUnit).map((marker) => {
+  const finish = projection.toPixel(track.at(-1) as TrackVertex);
+  return listDistanceMarkers(track, useProfile().distanceUnit).flatMap((marker) => {
     const { x, y } = projection.toPixel(marker);
+    if (Math.hypot(x - finish.x, y - finish.y) < MIN_FINISH_CLEARANCE) return [];
     return (
       <G key={marker.unitCount}>
         <Circle cx={x} cy={y} r={10} fill={colors.text} />

@@ -5,11 +5,10 @@ import { FormTextField } from '@/components/ui/fields/FormFields';
 import { Columns } from '@/components/ui/layout/Columns';
 import { ListCard } from '@/components/ui/layout/ListCard';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
-import { useDeleteRecord } from '@/hooks/data/useRecords';
-import { useUserRuntime } from '@/hooks/runtime/useRuntime';
-import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
-import { useShowToast } from '@/hooks/ui/useShowToast';
+import { useDeletion } from '@/hooks/data/useDeletion';
+import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { getText } from '@/i18n/getText';
+import { createChange } from '@/lib/db/records';
 import { ROUND_SETUP_LIMITS } from '@/lib/domain/timer/roundSetup';
 import { getTemplateFeature } from '@/lib/domain/timer/templates';
 import type { Template } from '@/types/records';
@@ -26,23 +25,13 @@ export function TemplateForm({
   original: Template;
   isNew?: boolean;
 }): ReactElement {
-  const navigation = useAppNavigation();
-  const { records } = useUserRuntime();
-  const deleteRecord = useDeleteRecord();
-  const showToast = useShowToast();
+  const saveAndClose = useSaveAndClose();
   const form = useForm({ resolver: zodResolver(createTemplateSchema()), defaultValues: original });
   const feature = getTemplateFeature(original);
+  const deletion = useDeletion('template', original, getText(`timer.${feature}.delete`));
+  const saveTemplate = (template: Template): Promise<void> =>
+    saveAndClose([createChange('template', template)], getText(`timer.${feature}.saved`));
 
-  async function saveTemplate(template: Template): Promise<void> {
-    await records.saveRecord('template', template);
-    showToast({ message: getText(`timer.${feature}.saved`) });
-    navigation.goBack();
-  }
-
-  const deletion = {
-    label: getText(`timer.${feature}.delete`),
-    onDelete: () => deleteRecord('template', original.id, getText(`timer.${feature}.deleted`)),
-  };
   return (
     <FormScreen
       form={form}
