@@ -19,7 +19,7 @@ import { createTestSession } from '../helpers/records';
 import { createTestGym, fetchOverview, sendTestMessage } from '../helpers/testGym';
 
 function getSquadRows(page) {
-  return page.getByRole('button', { name: /ready.*days$/ });
+  return page.getByRole('button', { name: /^Readiness / });
 }
 
 async function launchSecondPhone(browser, user) {
@@ -160,12 +160,15 @@ test('a coach books weekly sparring and cancels one week', async ({ page }) => {
 test('a fighter starts the timer from today’s booking', async ({ page }) => {
   const gym = await createTestGym(API_URL);
   const fighter = await gym.addFighter();
+  // Midday keeps the date from changing during the test.
+  const startAt = `${addLocalDays(toLocalDate(Date.now()), 1)}T12:00:00.000Z`;
   await gym.saveBooking({
     fighterIds: [fighter.id],
-    startAt: toInstant(Date.now()),
+    startAt,
     roundSetup: { roundCount: 7, workSec: 120, restSec: 60 },
   });
   await launchApp(page, fighter);
+  await advanceClock(page, Math.round((Date.parse(startAt) - Date.now()) / 1000));
 
   await pressButton(page, 'Start the booked 7 × 2:00');
   await advanceClock(page, 15);

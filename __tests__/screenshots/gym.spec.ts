@@ -18,6 +18,7 @@ import { createTestSession, createTestWeighIn } from '../helpers/records';
 import { createSquadCamp, createTestGym, sendTestMessage } from '../helpers/testGym';
 
 const DAY_SEC = 86_400;
+const TABLET = { width: 1180, height: 820 };
 const FIRST_NAMES = ['Amara', 'Bo', 'Callum', 'Dani', 'Eoin', 'Farah', 'Grzegorz', 'Hana'];
 const LAST_NAMES = ['Ali', 'Brzezinski-Whitworth', 'Okafor', 'Quinn', 'Santos'];
 
@@ -58,6 +59,13 @@ test('squad', async ({ page }) => {
   await page.getByRole('radio', { name: 'Notes' }).click();
   await pressButton(page, 'Edit note');
   await captureScreen(page, 'gym/note-form');
+});
+
+test('squad with the detail pane loaded', async ({ page }) => {
+  await page.setViewportSize(TABLET);
+  await launchAsTestLogin(page, 'frank');
+  await expect(page.getByRole('radio', { name: 'Food' })).toBeVisible();
+  await captureScreen(page, 'gym/squad-with-detail', { tablet: TABLET });
 });
 
 test('forty fighters', async ({ page }) => {
@@ -118,19 +126,18 @@ test('messages', async ({ page }) => {
   await pressButton(page, /^Sam Reyes You/);
   await captureScreen(page, 'gym/thread');
   await pressButton(page, 'Back');
-  const tablet = { width: 1180, height: 820 };
-  await page.setViewportSize(tablet);
+  await page.setViewportSize(TABLET);
   await pressButton(page, /^Sam Reyes You/);
-  await captureScreen(page, 'gym/messages-open', { tablet });
+  await captureScreen(page, 'gym/messages-open', { tablet: TABLET });
 });
 
 test('fighter’s view', async ({ page }) => {
   await launchAsTestLogin(page, 'jo');
   await setFakeState(page, 'reminderScheduler', { permission: 'denied' });
   await setFakeState(page, 'appHost', { isPhoneLocked: false });
-  await getButton(page, /^All bookings/).scrollIntoViewIfNeeded();
+  await getButton(page, 'See all bookings').scrollIntoViewIfNeeded();
   await captureScreen(page, 'gym/booked-today');
-  await pressButton(page, /^All bookings/);
+  await pressButton(page, 'See all bookings');
   await captureScreen(page, 'gym/schedule');
   await pressButton(page, /^Plan a session/);
   await captureScreen(page, 'gym/personal-form');

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
+import { useStore } from 'zustand';
 import { getText } from '@/i18n/getText';
 import { AGENDA_TABLES, readAgenda } from '@/lib/db/gym/agenda';
 import { addLocalDays, type LocalDate } from '@/lib/domain/common/dates';
@@ -29,6 +30,13 @@ export function useAgenda(startDate: LocalDate, endDate: LocalDate): UseQueryRes
 export function useUpcomingAgenda(): AgendaEntry[] {
   const today = useToday();
   return useAgenda(today, addLocalDays(today, UPCOMING_DAY_COUNT)).data ?? [];
+}
+
+/** Returns the permission request while it is unanswered and one of `entries` has a reminder. */
+export function useReminderPrompt(entries: AgendaEntry[]): (() => Promise<void>) | null {
+  const { permission, requestPermission } = useStore(useUserRuntime().reminderStore);
+  const hasReminder = entries.some((entry) => entry.reminderMin.length > 0);
+  return permission === 'undetermined' && hasReminder ? requestPermission : null;
 }
 
 /** Returns a function that cancels a gym booking and offers Undo. */

@@ -6,10 +6,10 @@ import { PERSONAL_BOOKING_SCHEMA, toPlanInput } from '@/components/gym/bookings/
 import { PlanFields } from '@/components/gym/bookings/PlanFields';
 import { FormScreen } from '@/components/ui/screens/FormScreen';
 import { RecordLoader } from '@/components/ui/screens/RecordLoader';
+import { useSaveAndClose } from '@/hooks/data/useSaveAndClose';
 import { useServices, useUserRuntime } from '@/hooks/runtime/useRuntime';
-import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
-import { useShowToast } from '@/hooks/ui/useShowToast';
 import { getText } from '@/i18n/getText';
+import { createChange } from '@/lib/db/records';
 import { getEditedLocalDate, type LocalDate } from '@/lib/domain/common/dates';
 import { buildPersonalBooking, getDefaultStartAt } from '@/lib/domain/gym/bookings';
 import type { ScreenProps } from '@/types/navigation/root';
@@ -45,9 +45,8 @@ function BookingForm({
   title: string;
   original: PersonalBooking;
 }): ReactElement {
-  const navigation = useAppNavigation();
-  const { records, reminderStore } = useUserRuntime();
-  const showToast = useShowToast();
+  const { reminderStore } = useUserRuntime();
+  const saveAndClose = useSaveAndClose();
   const form = useForm({
     resolver: zodResolver(PERSONAL_BOOKING_SCHEMA),
     defaultValues: toPlanInput(original),
@@ -58,9 +57,8 @@ function BookingForm({
       { instant: original.startAt, localDate: original.localDate },
       new Date(plan.startAt),
     );
-    await records.saveRecord('personal_booking', { ...plan, id: original.id, localDate });
-    showToast({ message: getText('gym.personal.saved') });
-    navigation.goBack();
+    const change = createChange('personal_booking', { ...plan, id: original.id, localDate });
+    await saveAndClose([change], getText('gym.personal.saved'));
     if (plan.reminderMin.length > 0) void reminderStore.getState().requestPermission();
   }
 

@@ -7,6 +7,7 @@ import { SessionRow } from '@/components/history/SessionRow';
 import { SessionSummaryCard } from '@/components/history/SessionSummaryCard';
 import { getSessionSubtitle } from '@/components/history/sessionText';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { Columns } from '@/components/ui/layout/Columns';
 import { ListCard } from '@/components/ui/layout/ListCard';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { useCurrentGym } from '@/hooks/gym/useGym';
@@ -23,16 +24,29 @@ export function FighterSessionScreen({ route }: ScreenProps<'FighterSession'>): 
         <NoAccessCard />
       </DetailScreen>
     );
-  return (
-    <DetailScreen title={fighter.name} subtitle={getSessionSubtitle(session)}>
+  const hasRounds = session.rounds.length > 0;
+  const summary = (
+    <>
       <ListCard>
         <SessionRow session={session} />
       </ListCard>
       <SessionSummaryCard session={session} />
       <SessionNotes session={session} />
-      {session.rounds.length > 0 && <RoundList rounds={session.rounds} />}
       {session.source === 'gps' && (
         <Notice icon={EyeOff} message={getText('gym.fighter.privateMap')} />
+      )}
+    </>
+  );
+  return (
+    <DetailScreen
+      title={fighter.name}
+      subtitle={getSessionSubtitle(session)}
+      width={hasRounds ? 'wide' : 'narrow'}
+    >
+      {hasRounds ? (
+        <Columns first={summary} second={<RoundList rounds={session.rounds} />} />
+      ) : (
+        summary
       )}
     </DetailScreen>
   );

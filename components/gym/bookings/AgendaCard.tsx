@@ -1,31 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card } from '@/components/ui/layout/Card';
-import { RowList } from '@/components/ui/layout/ListCard';
-import { SPACING } from '@/constants/layout';
+import type { ReactElement } from 'react';
 import type { AgendaEntry } from '@/lib/domain/gym/agenda';
+import { LabelledListCard, type LabelledListCardProps } from '../LabelledListCard';
 import { AgendaRow } from './AgendaRow';
 
-interface AgendaCardProps {
-  label: string;
-  entries: AgendaEntry[];
-  /** A ListRow after the entries. */
-  children?: ReactNode;
-}
-
-export function AgendaCard({ label, entries, children }: AgendaCardProps): ReactElement {
+/** `children` are ListRows after the entries. */
+export function AgendaCard({
+  entries,
+  children,
+  ...heading
+}: LabelledListCardProps & { entries: AgendaEntry[] }): ReactElement {
   return (
-    <Card label={label} style={styles.card}>
-      <RowList>
-        {entries.map((entry) => (
-          <AgendaRow key={entry.id} entry={entry} />
-        ))}
-        {children}
-      </RowList>
-    </Card>
+    <LabelledListCard {...heading}>
+      {entries.map((entry) => (
+        <AgendaRow key={entry.id} entry={entry} />
+      ))}
+      {children}
+    </LabelledListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.xs },
-});

@@ -4,16 +4,15 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { ListRow } from '@/components/ui/layout/ListRow';
+import { useReminderPrompt } from '@/hooks/gym/useAgenda';
 import { useUserRuntime } from '@/hooks/runtime/useRuntime';
 import { useAction } from '@/hooks/ui/useAction';
 import { getText } from '@/i18n/getText';
 import type { AgendaEntry } from '@/lib/domain/gym/agenda';
 
-/** Offers the permission prompt once one of `entries` has a reminder. */
 export function EnableRemindersRow({ entries }: { entries: AgendaEntry[] }): ReactElement | null {
-  const { permission, requestPermission } = useStore(useUserRuntime().reminderStore);
-  const hasReminder = entries.some((entry) => entry.reminderMin.length > 0);
-  if (permission !== 'undetermined' || !hasReminder) return null;
+  const requestPermission = useReminderPrompt(entries);
+  if (!requestPermission) return null;
   return (
     <ListRow
       icon={Bell}

@@ -23,10 +23,10 @@ export function SquadCard({ entry, isSelected, onPress }: SquadItemProps): React
       <Row gap="sm">
         <Avatar name={entry.fighter.name} />
         <Stack gap="none" isFlexible>
-          <AppText variant="rowTitle" numberOfLines={1}>
+          <AppText variant="rowTitle" numberOfLines={2}>
             {entry.fighter.name}
           </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
             {describeLastSession(entry)}
           </AppText>
         </Stack>

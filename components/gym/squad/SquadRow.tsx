@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from '@/components/ui/controls/Touchable';
+import { ProgressRing } from '@/components/charts/ProgressRing';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { Stack } from '@/components/ui/layout/Stack';
 import { AppText } from '@/components/ui/text/AppText';
-import { SPACING } from '@/constants/layout';
+import { Metric } from '@/components/ui/text/Metric';
+import { READINESS_BAND_COLORS } from '@/constants/camp';
+import { SIZE } from '@/constants/layout';
 import { useProfile } from '@/hooks/account/useProfile';
-import { useTheme } from '@/hooks/ui/useTheme';
 import { getText } from '@/i18n/getText';
 import type { SquadEntry } from '@/lib/domain/gym/squad';
-import { FighterBadge } from './FighterBadge';
-import { describeLastSession, listFigures } from './squadText';
+import { getReadinessBand, SCORE_RANGE } from '@/lib/domain/readiness/score';
+import { describeLastSession, getSignedExcess } from './squadText';
 
-// Equal widths in every row make the figures read as columns.
-const COLUMN_WIDTHS = [36, 52, 36];
+const RING_STROKE_WIDTH = 4;
 
 export interface SquadItemProps {
   entry: SquadEntry;
@@ -20,45 +20,55 @@ export interface SquadItemProps {
   onPress: () => void;
 }
 
-/** The compact form of a fighter, for a narrow list. */
+/** The compact form of a fighter who needs no attention. */
 export function SquadRow({ entry, isSelected, onPress }: SquadItemProps): ReactElement {
-  const { colors } = useTheme();
-  const { weightUnit } = useProfile();
   return (
-    <Touchable style={[styles.row, { borderColor: colors.border }]} onPress={onPress}>
-      <Stack gap="xs" align="flex-start" isFlexible>
-        <View style={styles.identity}>
-          <AppText variant="rowTitle" color={isSelected ? 'accentText' : 'text'} numberOfLines={1}>
-            {entry.fighter.name}
-          </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {describeLastSession(entry)}
-          </AppText>
-        </View>
-        {entry.concern && <FighterBadge entry={entry} />}
-      </Stack>
-      {listFigures(entry, weightUnit).map(({ label, value, unit, color }, index) => (
-        <View key={label} style={[styles.figure, { minWidth: COLUMN_WIDTHS[index] }]}>
-          <AppText variant="metricSmall" color={value === null ? 'muted' : color}>
-            {value ?? getText('common.noValue')}
-          </AppText>
-          <AppText variant="axis" color="muted">
-            {unit ?? getText('gym.squad.readinessShort')}
-          </AppText>
-        </View>
-      ))}
-    </Touchable>
+    <ListRow
+      leading={<ReadinessRing score={entry.readinessScore} />}
+      title={entry.fighter.name}
+      titleColor={isSelected ? 'accentText' : 'text'}
+      subtitle={describeLastSession(entry)}
+      trailing={<CampFigures entry={entry} />}
+      onPress={onPress}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.md,
-    borderTopWidth: 1,
-  },
-  identity: { alignSelf: 'stretch' },
-  figure: { alignItems: 'flex-end' },
-});
+function ReadinessRing({ score }: { score: number | null }): ReactElement {
+  const hasScore = score !== null;
+  return (
+    <ProgressRing
+      fraction={(score ?? 0) / SCORE_RANGE.max}
+      color={hasScore ? READINESS_BAND_COLORS[getReadinessBand(score)] : 'slate'}
+      size={SIZE.touchTarget}
+      strokeWidth={RING_STROKE_WIDTH}
+    >
+      <AppText
+        role="img"
+        aria-label={
+          hasScore ? getText('gym.squad.readinessScore', { score }) : getText('gym.squad.noScore')
+        }
+        variant="bodyStrong"
+        color={hasScore ? 'text' : 'muted'}
+      >
+        {score ?? getText('common.noValue')}
+      </AppText>
+    </ProgressRing>
+  );
+}
+
+function CampFigures({ entry: { makeWeight, daysToFight } }: { entry: SquadEntry }): ReactElement {
+  const { weightUnit } = useProfile();
+  return (
+    <Stack gap="none" align="flex-end">
+      {makeWeight && (
+        <Metric variant="metricSmall" {...getSignedExcess(makeWeight.excessKg, weightUnit)} />
+      )}
+      <AppText variant="caption" color="muted">
+        {daysToFight === null
+          ? getText('gym.squad.noCamp')
+          : getText('gym.squad.daysOut', { count: daysToFight })}
+      </AppText>
+    </Stack>
+  );
+}

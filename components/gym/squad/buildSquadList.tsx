@@ -1,8 +1,10 @@
-import { ListCard } from '@/components/ui/layout/ListCard';
 import { Row, Stack } from '@/components/ui/layout/Stack';
 import type { ScreenList } from '@/components/ui/screens/TabScreen';
+import { SectionLabel } from '@/components/ui/text/SectionLabel';
+import { getText } from '@/i18n/getText';
 import { splitIntoChunks } from '@/lib/domain/gym/lists';
 import type { SquadEntry } from '@/lib/domain/gym/squad';
+import { LabelledListCard } from '../LabelledListCard';
 import { SquadCard } from './SquadCard';
 import { type SquadItemProps, SquadRow } from './SquadRow';
 
@@ -32,25 +34,33 @@ export function buildSquadGrid(
   };
 }
 
-/** Fighters who need attention get cards of their own. */
+/** Fighters who need attention get a card each. The others get rows, so that a large squad stays short. */
 export function buildSquadList(
   entries: SquadEntry[],
   getItemProps: GetItemProps,
 ): ScreenList<SquadEntry[]> {
-  const groups = [
-    entries.filter((entry) => entry.concern),
-    entries.filter((entry) => !entry.concern),
+  const items = [
+    ...entries.filter((entry) => entry.concern).map((entry) => [entry]),
+    ...splitIntoChunks(
+      entries.filter((entry) => !entry.concern),
+      ROWS_PER_CARD,
+    ),
   ];
-  const items = groups.flatMap((group) => splitIntoChunks(group, ROWS_PER_CARD));
   return {
     items,
     getKey: (chunk) => `card-${items.indexOf(chunk)}`,
-    renderItem: (chunk) => (
-      <ListCard>
-        {chunk.map((entry) => (
-          <SquadRow key={entry.fighter.id} {...getItemProps(entry)} />
-        ))}
-      </ListCard>
-    ),
+    renderItem: (chunk) =>
+      chunk[0]?.concern ? (
+        <SquadCard {...getItemProps(chunk[0])} />
+      ) : (
+        <LabelledListCard
+          label={getText('gym.squad.readiness')}
+          accessory={<SectionLabel>{getText('gym.squad.overTarget')}</SectionLabel>}
+        >
+          {chunk.map((entry) => (
+            <SquadRow key={entry.fighter.id} {...getItemProps(entry)} />
+          ))}
+        </LabelledListCard>
+      ),
   };
 }

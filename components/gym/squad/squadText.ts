@@ -55,7 +55,7 @@ export function describeLastSession({
   return getText('gym.squad.sessionDaysAgo', { type, count: daysSinceSession });
 }
 
-function getSignedExcess(excessKg: number, weightUnit: WeightUnit): Quantity {
+export function getSignedExcess(excessKg: number, weightUnit: WeightUnit): Quantity {
   const { value, unit } = getExcessQuantity(excessKg, weightUnit);
   const sign = excessKg < 0 ? '−' : '+';
   return { value: Number(value) === 0 ? value : sign + value, unit };

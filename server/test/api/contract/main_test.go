@@ -6,6 +6,4 @@ import (
 	"roundbook/server/test/testserver"
 )
 
-type object = testserver.Object
-
 func TestMain(m *testing.M) { testserver.RunTests(m) }
