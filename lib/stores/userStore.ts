@@ -16,7 +16,7 @@ export interface UserStatus {
   hasOpenFailed: boolean;
   /** Opens the runtime of the signed-in user, after closing any other. */
   updateRuntime(): Promise<void>;
-  /** Keeps the user's database, with any pending writes. */
+  /** Keeps the user's database, with any pending writes, and pauses a timer or run. */
   signOut(): Promise<void>;
   /** Erases the account on the server, then the user's database. */
   deleteAccount(): Promise<void>;
@@ -33,6 +33,9 @@ export function createUserStore(
     hasOpenFailed: false,
     updateRuntime: () => enqueueTask(replaceRuntime),
     async signOut() {
+      const { runtime } = get();
+      await runtime?.timerStore.getState().pauseTimer().catch(logError);
+      await runtime?.recordingStore.getState().pauseRecording().catch(logError);
       const { session, clearSession } = authStore.getState();
       if (session) await queueRevocation(services, session.sessionToken);
       await clearSession();

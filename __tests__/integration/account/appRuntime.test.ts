@@ -9,6 +9,12 @@ import { listRecords, waitForState } from '../../helpers/testRuntime';
 import { setUpTestServer } from '../../helpers/testServer';
 import { createTestUser, signInTestUser } from '../../helpers/testUser';
 
+const TIMER_PLAN = {
+  type: 'bag',
+  rounds: buildRounds(DEFAULT_ROUND_SETUP),
+  preparationSec: 0,
+  templateId: null,
+};
 const server = setUpTestServer();
 let fakes, app, user;
 
@@ -58,12 +64,7 @@ describe('after a 401', () => {
 
   it('stays signed in until the running timer ends', async () => {
     const { timerStore, syncStore } = await signIn(user);
-    await timerStore.getState().startTimer({
-      type: 'bag',
-      rounds: buildRounds(DEFAULT_ROUND_SETUP),
-      preparationSec: 0,
-      templateId: null,
-    });
+    await timerStore.getState().startTimer(TIMER_PLAN);
     await user.api.DELETE('/auth/session');
     await syncStore.getState().requestSync();
     expect(app.authStore.getState()).toMatchObject({
@@ -76,6 +77,18 @@ describe('after a 401', () => {
     await expect(waitForState(app.authStore, (status) => !status.session)).resolves.toMatchObject({
       isSessionExpired: true,
     });
+  });
+});
+
+describe('signing out', () => {
+  it('pauses the timer, so that its rounds are not logged as done', async () => {
+    await (await signIn(user)).timerStore.getState().startTimer(TIMER_PLAN);
+
+    await app.userStore.getState().signOut();
+    fakes.clock.advanceTime(3_600_000);
+
+    const runtime = await signIn(await signInTestUser(server.apiUrl, user.email));
+    expect(await listRecords(runtime, 'session')).toEqual([]);
   });
 });
 

@@ -1,10 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ReadinessCard } from '@/components/readiness/ReadinessCard';
 import { ReadinessChart } from '@/components/readiness/ReadinessChart';
-import { ListCard } from '@/components/ui/layout/ListCard';
-import { ListRow } from '@/components/ui/layout/ListRow';
 import { Sheet } from '@/components/ui/layout/Sheet';
-import { CAMP_STYLES } from '@/constants/camp';
 import { useToday } from '@/hooks/runtime/useClock';
 import { getText } from '@/i18n/getText';
 import { addLocalDays } from '@/lib/domain/common/dates';
@@ -16,25 +13,12 @@ const CHART_DAY_COUNT = 28;
 export function FighterReadiness({ days }: { days: Readiness[] }): ReactElement | null {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const scoredDays = days.filter(({ score }) => score !== null);
-  const title = getText('gym.fighter.readinessTrend');
-  if (scoredDays.length === 0) return null;
+  if (days.every(({ score }) => score === null)) return null;
   return (
     <>
-      {scoredDays.some(({ localDate }) => localDate === today) ? (
-        <ReadinessCard days={days} localDate={today} onPress={() => setIsOpen(true)} />
-      ) : (
-        <ListCard>
-          <ListRow
-            {...CAMP_STYLES.readiness}
-            title={title}
-            subtitle={getText('gym.fighter.noScoreToday')}
-            onPress={() => setIsOpen(true)}
-          />
-        </ListCard>
-      )}
+      <ReadinessCard days={days} localDate={today} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)}>
+        <Sheet title={getText('gym.fighter.readinessTrend')} onClose={() => setIsOpen(false)}>
           <ReadinessChart
             days={days}
             startDate={addLocalDays(today, 1 - CHART_DAY_COUNT)}

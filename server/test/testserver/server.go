@@ -14,6 +14,7 @@ import (
 	"github.com/jmoiron/sqlx"
 	"github.com/stretchr/testify/require"
 
+	"roundbook/server/dev/devdb"
 	"roundbook/server/dev/oidcissuer"
 	"roundbook/server/dev/smtpsink"
 	"roundbook/server/internal/config"
@@ -40,7 +41,10 @@ type Server struct {
 }
 
 // Start runs a server on the package's database until the test ends.
-func Start(t testing.TB) *Server { return StartOnDatabase(t, sharedDSN) }
+func Start(t testing.TB) *Server {
+	devdb.GetDSN() // Makes DATABASE_DSN part of the test cache's key, which a read in TestMain does not.
+	return StartOnDatabase(t, sharedDSN)
+}
 
 // StartOnDatabase runs a server on dsn. Its clock starts at 2027-01-12T08:00:00Z.
 func StartOnDatabase(t testing.TB, dsn string) *Server {
