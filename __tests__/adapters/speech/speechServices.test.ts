@@ -68,6 +68,15 @@ describe('speech recognizer', () => {
     expect(result.transcripts).toEqual(['ran 5K weighed 70']);
   });
 
+  it('keeps what was heard before the empty last result of iOS 18', async () => {
+    const result = await recognizeWithEvents([
+      createResultEvent('six threes', true),
+      ['result', { isFinal: true, results: [] }],
+    ]);
+
+    expect(result.transcripts).toEqual(['six threes']);
+  });
+
   it('keeps what was heard before an error', async () => {
     const result = await recognizeWithEvents([
       createResultEvent('ran 5K', false),

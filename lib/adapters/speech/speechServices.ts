@@ -50,6 +50,8 @@ function runRecognition(
     let failure: SpeechResult | undefined;
     const subscriptions = [
       recognition.addListener('result', (event) => {
+        // iOS 18 and later can follow the last transcript with an empty result.
+        if (event.results.length === 0) return;
         transcripts = event.results.map((alternative) => alternative.transcript);
         if (isContinuous) {
           const text = appendSegment(finalText, transcripts[0]?.trim() ?? '');
