@@ -7,16 +7,20 @@ import { Metric } from '@/components/ui/text/Metric';
 import { SectionLabel } from '@/components/ui/text/SectionLabel';
 import { TIME_ONLY_CLOCK_STYLE } from '@/constants/roadwork';
 import { useRecording } from '@/hooks/roadwork/useRecording';
-import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import { getText } from '@/i18n/getText';
 import { formatClock } from '@/lib/domain/common/duration';
 import type { RoadworkMode } from '@/lib/domain/roadwork/pointFilter';
 import { DistanceMetric, PaceMetric } from '../roadworkMetrics';
 
-/** A grid of four figures on a phone, and a column of them on a tablet. */
-export function LiveFigures({ mode }: { mode: RoadworkMode }): ReactElement | null {
+/** Four figures: a grid above the map, or a column beside it. */
+export function LiveFigures({
+  mode,
+  isColumn,
+}: {
+  mode: RoadworkMode;
+  isColumn: boolean;
+}): ReactElement | null {
   const metrics = useRecording((status) => status.metrics);
-  const isTablet = useIsTablet();
   if (!metrics) return null;
   const { state, distanceM, movingSec, averageSpeedMps, currentSpeedMps } = metrics;
   const time = {
@@ -24,7 +28,7 @@ export function LiveFigures({ mode }: { mode: RoadworkMode }): ReactElement | nu
     value: formatClock(movingSec),
     color: state === 'recording' ? 'text' : 'warning',
   } as const;
-  if (isTablet) {
+  if (isColumn) {
     return (
       <Card style={styles.column}>
         <DistanceMetric variant="metricHero" distanceM={distanceM} />

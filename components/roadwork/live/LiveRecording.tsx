@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Stack } from '@/components/ui/layout/Stack';
@@ -27,7 +27,8 @@ export function LiveRecording({
   const usesGps = useLocationStatus(({ access }) => access === 'granted') && !isIndoor;
   const hasMap = useRecording((status) => status.drawnTrack.length > 0) || usesGps;
   const hasWriteFailed = useRecording((status) => status.hasWriteFailed);
-  const hasColumns = useIsTablet() && hasMap;
+  const { width, height } = useWindowDimensions();
+  const hasColumns = useIsTablet() && width > height && hasMap;
   const frameStyle = useContentFrameStyle(hasColumns ? 'wide' : 'narrow');
   return (
     <>
@@ -42,7 +43,7 @@ export function LiveRecording({
           )}
           {!isIndoor && <LocationNotice />}
           {intervalSetup && <LiveInterval />}
-          {hasMap ? <LiveFigures mode={mode} /> : <TimeOnlyClock />}
+          {hasMap ? <LiveFigures mode={mode} isColumn={hasColumns} /> : <TimeOnlyClock />}
           <LiveHeartRate />
         </Stack>
         {hasMap && <LiveMap sessionId={sessionId} />}

@@ -12,6 +12,8 @@ import { MeasuredArea } from './MeasuredArea';
 // Shares of the ring's diameter.
 const STROKE_RATIO = 0.046;
 const CONTENT_RATIO = 0.72;
+/** In points. Only a tablet has room for a ring of this diameter. */
+const LARGE_RING_SIZE = 480;
 
 /** The countdown in a ring that fills the available space. */
 export function TimerClock(): ReactElement {
@@ -28,13 +30,14 @@ function SizedClock({ size }: { size: number }): ReactElement {
   const nextText = usePhaseText(getNextPhaseText);
   const isPaused = useIsTimerPaused();
   const isCircuit = useTimer(({ run }) => run?.plan.stationCount !== undefined);
+  const hasLargeText = isCircuit || size >= LARGE_RING_SIZE;
   const width = size * CONTENT_RATIO;
   return (
     <PhaseRing size={size}>
       <Stack gap="sm" style={{ width }}>
         <AppText
           aria-live="polite"
-          variant={isCircuit ? 'metricSmall' : 'phase'}
+          variant={hasLargeText ? 'metricSmall' : 'phase'}
           color={color}
           isCentered
           numberOfLines={2}
@@ -43,7 +46,7 @@ function SizedClock({ size }: { size: number }): ReactElement {
         </AppText>
         <ClockDigits width={width} maxHeight={size} />
         <AppText
-          variant={isCircuit ? 'cardTitle' : 'body'}
+          variant={hasLargeText ? 'cardTitle' : 'body'}
           color="muted"
           isCentered
           numberOfLines={1}
