@@ -5,7 +5,6 @@ import { decodeRoute } from '../roadwork/routeRecord';
 
 const ACTIVITY_TYPES = { run: 'running', walk: 'walking', ride: 'cycling' };
 const COORDINATE_DECIMALS = 7;
-const MINUTE_MS = 60_000;
 // XML 1.0 cannot represent these characters, even as references.
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
@@ -18,7 +17,6 @@ export interface RecordedRoute {
 /** Formats GPX 1.1, with heart rate in Garmin's TrackPointExtension. */
 export function formatGpx({ session, route, series }: RecordedRoute, name: string): string {
   const startMs = Date.parse(session.startAt);
-  const formatInstant = createInstantFormatter();
 
   function formatPoint({ lat, lon, offsetSec }: RoutePoint): string {
     const bpm = series?.bpmBySecond[Math.floor(offsetSec)];
@@ -26,7 +24,7 @@ export function formatGpx({ session, route, series }: RecordedRoute, name: strin
     const extensions = bpm
       ? `<extensions><gpxtpx:TrackPointExtension><gpxtpx:hr>${bpm}</gpxtpx:hr></gpxtpx:TrackPointExtension></extensions>`
       : '';
-    return `<trkpt ${position}><time>${formatInstant(startMs + Math.round(offsetSec * 1000))}</time>${extensions}</trkpt>`;
+    return `<trkpt ${position}><time>${toInstant(startMs + offsetSec * 1000)}</time>${extensions}</trkpt>`;
   }
 
   return [
@@ -43,21 +41,6 @@ export function formatGpx({ session, route, series }: RecordedRoute, name: strin
     '</trk>',
     '</gpx>\n',
   ].join('\n');
-}
-
-/** Returns an equivalent of toInstant that formats a Date only when the minute changes. */
-function createInstantFormatter(): (instantMs: number) => string {
-  let cachedMinuteMs = NaN;
-  let minutePrefix = '';
-  return (instantMs) => {
-    const minuteMs = Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
-    if (minuteMs !== cachedMinuteMs) {
-      cachedMinuteMs = minuteMs;
-      minutePrefix = toInstant(minuteMs).replace('00.000Z', '');
-    }
-    const digits = String(instantMs - minuteMs).padStart(5, '0');
-    return `${minutePrefix}${digits.slice(0, 2)}.${digits.slice(2)}Z`;
-  };
 }
 
 function escapeXml(text: string): string {
