@@ -6,6 +6,7 @@ import { TextField } from '@/components/ui/fields/TextField';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { RADIUS } from '@/constants/layout';
 import { useFoodForms } from '@/hooks/nutrition/useFoodForms';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { useUserRuntime } from '@/hooks/runtime/useRuntime';
 import { useAction } from '@/hooks/ui/useAction';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -21,7 +22,8 @@ const FRAME_HEIGHT_FRACTION = 0.58;
 export function BarcodeScreen({ navigation, route }: ScreenProps<'Barcode'>): ReactElement {
   const { database, services } = useUserRuntime();
   const { colors } = useTheme();
-  const forms = useFoodForms(route.params.localDate);
+  const [localDate] = useSelectedDate(route.params.localDate);
+  const forms = useFoodForms(localDate);
   const [typedText, setTypedText] = useState('');
   const [typedError, setTypedError] = useState<BarcodeResult['error']>();
 

@@ -10,6 +10,7 @@ import { ListCard } from '@/components/ui/layout/ListCard';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
 import { useBatches, useCookAgain } from '@/hooks/nutrition/useBatches';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { useToday } from '@/hooks/runtime/useClock';
 import { formatRelativeDate } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
@@ -17,7 +18,7 @@ import { isBatchCurrent, listLatestRecipes } from '@/lib/domain/nutrition/batche
 import type { ScreenProps } from '@/types/navigation/root';
 
 export function BatchesScreen({ navigation, route }: ScreenProps<'Batches'>): ReactElement {
-  const { localDate } = route.params;
+  const [localDate] = useSelectedDate(route.params.localDate);
   const today = useToday();
   const query = useBatches();
   const cooking = useCookAgain();

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/layout/Card';
 import { ListCard } from '@/components/ui/layout/ListCard';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
-import { useLogFood } from '@/hooks/nutrition/useFoodEntries';
 import { useCustomFoods } from '@/hooks/nutrition/useFoodSearch';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { getText } from '@/i18n/getText';
 import { convertCustomFood } from '@/lib/domain/nutrition/food';
 import { suggestFood } from '@/lib/domain/nutrition/suggestions';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/types/navigation/root';
 
 export function CustomFoodsScreen({ navigation, route }: ScreenProps<'CustomFoods'>): ReactElement {
   const query = useCustomFoods();
-  const logging = useLogFood(route.params.localDate);
+  const [localDate] = useSelectedDate(route.params.localDate);
   const addAction = {
     label: getText('nutrition.customFoods.newTitle'),
     onPress: () => navigation.navigate('CustomFoodForm'),
@@ -33,7 +33,7 @@ export function CustomFoodsScreen({ navigation, route }: ScreenProps<'CustomFood
           <ListCard>
             <SuggestionRow
               suggestion={suggestFood(convertCustomFood(food))}
-              onLog={logging.run}
+              localDate={localDate}
               onPress={() => navigation.navigate('CustomFoodForm', { foodId: food.id })}
             />
           </ListCard>

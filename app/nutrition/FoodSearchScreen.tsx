@@ -13,9 +13,10 @@ import { Row } from '@/components/ui/layout/Stack';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { AppText } from '@/components/ui/text/AppText';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
-import { useFoodEntries, useLogFood } from '@/hooks/nutrition/useFoodEntries';
+import { useFoodEntries } from '@/hooks/nutrition/useFoodEntries';
 import { useFoodForms } from '@/hooks/nutrition/useFoodForms';
 import { useFoodSearch } from '@/hooks/nutrition/useFoodSearch';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { useToday } from '@/hooks/runtime/useClock';
 import { formatRelativeDate, joinDetails } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
@@ -24,12 +25,11 @@ import { countEntriesOf, getSuggestionKey } from '@/lib/domain/nutrition/suggest
 import type { ScreenProps } from '@/types/navigation/root';
 
 export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'>): ReactElement {
-  const { localDate } = route.params;
+  const [localDate] = useSelectedDate(route.params.localDate);
   const today = useToday();
   const [searchText, setSearchText] = useState('');
   const search = useFoodSearch(searchText);
   const entries = useFoodEntries(localDate).data ?? [];
-  const logging = useLogFood(localDate);
   const forms = useFoodForms(localDate);
   const manualAction = {
     label: getText('nutrition.search.manual'),
@@ -81,7 +81,7 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
                     key={getSuggestionKey(suggestion)}
                     suggestion={suggestion}
                     entryCount={countEntriesOf(suggestion, entries)}
-                    onLog={logging.run}
+                    localDate={localDate}
                     onPress={() =>
                       navigation.navigate('FoodAmount', forms.getAmountParams(suggestion))
                     }

@@ -5,12 +5,13 @@ import { ScanAvailability } from '@/components/nutrition/camera/ScanAvailability
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { useBuildEntry } from '@/hooks/nutrition/useFoodEntries';
 import { useMealScan, useScanUsage } from '@/hooks/nutrition/useMealScan';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { getText } from '@/i18n/getText';
 import { countScansLeft } from '@/lib/domain/nutrition/scans';
 import type { ScreenProps } from '@/types/navigation/root';
 
 export function MealScanScreen({ navigation, route }: ScreenProps<'MealScan'>): ReactElement {
-  const { localDate } = route.params;
+  const [localDate] = useSelectedDate(route.params.localDate);
   const buildEntry = useBuildEntry(localDate);
   const usageQuery = useScanUsage();
   const scan = useMealScan((meal) =>

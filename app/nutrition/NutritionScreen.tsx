@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { AddFoodTiles } from '@/components/nutrition/day/AddFoodTiles';
 import { DayNavigation } from '@/components/nutrition/day/DayNavigation';
 import { DayTotalsCard } from '@/components/nutrition/day/DayTotalsCard';
@@ -12,6 +12,7 @@ import { TabScreen } from '@/components/ui/screens/TabScreen';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
 import { useFoodEntries } from '@/hooks/nutrition/useFoodEntries';
 import { useDailyTargets } from '@/hooks/nutrition/useTargets';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { useToday } from '@/hooks/runtime/useClock';
 import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { formatRelativeDate } from '@/i18n/format';
@@ -21,22 +22,14 @@ import { sumMacros } from '@/lib/domain/nutrition/macros';
 export function NutritionScreen(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  // A selection ends at midnight, so that breakfast is never logged to a day left open last night.
-  const [selection, setSelection] = useState({ localDate: today, selectedOn: today });
-  const localDate = selection.selectedOn === today ? selection.localDate : today;
+  const [localDate, selectDate] = useSelectedDate();
   const entriesQuery = useFoodEntries(localDate);
   const targetsQuery = useDailyTargets(localDate);
   return (
     <TabScreen
       title={getText('nutrition.title')}
       caption={formatRelativeDate(localDate, today)}
-      actions={
-        <DayNavigation
-          localDate={localDate}
-          today={today}
-          onChange={(date) => setSelection({ localDate: date, selectedOn: today })}
-        />
-      }
+      actions={<DayNavigation localDate={localDate} today={today} onChange={selectDate} />}
     >
       <Columns
         first={

@@ -11,13 +11,14 @@ import { DetailScreen } from '@/components/ui/screens/DetailScreen';
 import { Metric } from '@/components/ui/text/Metric';
 import { NUTRITION_STYLES } from '@/constants/nutrition';
 import { useWaterEntries, useWaterProgress } from '@/hooks/nutrition/useWater';
+import { useSelectedDate } from '@/hooks/nutrition/useSelectedDate';
 import { useToday } from '@/hooks/runtime/useClock';
 import { formatInteger, formatRelativeDate, formatTime } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import type { ScreenProps } from '@/types/navigation/root';
 
 export function WaterScreen({ navigation, route }: ScreenProps<'Water'>): ReactElement {
-  const { localDate } = route.params;
+  const [localDate] = useSelectedDate(route.params.localDate);
   const today = useToday();
   const progress = useWaterProgress(localDate);
   const entriesQuery = useWaterEntries(localDate);
