@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ReadingIntro } from '@/components/readiness/morning-reading/ReadingIntro';
 import { ReadingProgress } from '@/components/readiness/morning-reading/ReadingProgress';
 import { ReadingResultCard } from '@/components/readiness/morning-reading/ReadingResultCard';
+import { TodayReadiness } from '@/components/today/TodayReadiness';
 import { Button } from '@/components/ui/controls/Button';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { DetailScreen } from '@/components/ui/screens/DetailScreen';
@@ -53,6 +54,7 @@ export function MorningReadingScreen({ navigation }: ScreenProps<'MorningReading
             rmssdMs={state.rmssdMs}
             isSaved={isSaved}
           />
+          {isSaved && <TodayReadiness />}
           <Button
             label={getText(isSaved ? 'common.done' : 'common.save')}
             isLoading={completion.isPending}

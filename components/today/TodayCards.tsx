@@ -47,7 +47,7 @@ export function TodayCards({ camps, latestWeighIn }: CampOverview): ReactElement
             <TrainingCard />
           )}
           <ResultPrompt camps={camps} />
-          <TodayReadiness />
+          <TodayReadiness onPress={() => navigation.navigate('Readiness')} />
           {camp && isTablet && <MakingWeightCard camp={camp} latestWeighIn={latestWeighIn} />}
         </>
       }

@@ -4,12 +4,10 @@ import { ReadinessCard } from '@/components/readiness/ReadinessCard';
 import { QueryView } from '@/components/ui/feedback/QueryView';
 import { useReadinessDays } from '@/hooks/readiness/useReadiness';
 import { useToday } from '@/hooks/runtime/useClock';
-import { useAppNavigation } from '@/hooks/ui/useAppNavigation';
 import { addLocalDays } from '@/lib/domain/common/dates';
 import { BASELINE_DAYS } from '@/lib/domain/readiness/score';
 
-export function TodayReadiness(): ReactElement {
-  const navigation = useAppNavigation();
+export function TodayReadiness({ onPress }: { onPress?: () => void }): ReactElement {
   const today = useToday();
   const query = useReadinessDays({
     startDate: addLocalDays(today, -BASELINE_DAYS),
@@ -18,13 +16,7 @@ export function TodayReadiness(): ReactElement {
 
   return (
     <QueryView query={query}>
-      {(days) => (
-        <ReadinessCard
-          days={days}
-          localDate={today}
-          onPress={() => navigation.navigate('Readiness')}
-        />
-      )}
+      {(days) => <ReadinessCard days={days} localDate={today} onPress={onPress} />}
     </QueryView>
   );
 }
