@@ -38,7 +38,17 @@ module.exports = {
       ...shared,
       displayName: 'node',
       // Global lookups through Jest's sandbox dominate the property tests.
-      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'String', 'Symbol'],
+      sandboxInjectedGlobals: [
+        'Array',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Promise',
+        'String',
+        'Symbol',
+      ],
       testMatch: ['<rootDir>/__tests__/{unit,integration}/**/*.test.ts'],
     },
     createNativeProject('ios', 'android', [

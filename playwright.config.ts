@@ -1,8 +1,17 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/environment';
 
-// The seed data, the tests and the browser must agree on today's date.
-const TIME_ZONE = 'Europe/London';
+const LOCAL_START_HOUR = 19;
+
+/** Returns a zone in which it is now evening, so that no run crosses midnight or a clock change. */
+function selectTimeZone(): string {
+  const hoursBehindUtc = ((new Date().getUTCHours() - LOCAL_START_HOUR + 36) % 24) - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+// The seed data, the workers and the browser share the zone, so they agree on today's date.
+process.env.TEST_TIME_ZONE ??= selectTimeZone();
+const TIME_ZONE = process.env.TEST_TIME_ZONE;
 process.env.TZ = TIME_ZONE;
 
 export default defineConfig({

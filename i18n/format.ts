@@ -15,6 +15,8 @@ const DATE_PATTERNS = {
   weekday: 'EEEE',
 };
 
+const DETAIL_SEPARATOR = ' · ';
+
 const integerFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 
 export function formatInteger(value: number): string {
@@ -67,5 +69,12 @@ export function formatRounds({
 
 /** Joins the details that have a value with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+/** Puts no-break spaces in each joined detail, so that a line does not break inside "4:51 /km". */
+export function keepDetailsTogether(text: string): string {
+  return joinDetails(
+    ...text.split(DETAIL_SEPARATOR).map((detail) => detail.replaceAll(' ', '\u00A0')),
+  );
 }

@@ -9,7 +9,11 @@ import { AUTH_STORAGE_KEY } from '@/lib/stores/authStore';
 import { createTestProfile, TEST_USER_ID } from '../helpers/records';
 
 // jest-expo stands in for Expo's native modules. These libraries need their own stand-ins.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('../helpers/libraryMocks').createSqliteMock());
 jest.mock('expo-sqlite/kv-store', () => ({ Storage: { getItem: async () => null } }));
 jest.mock('expo-audio', () => jest.requireActual('../helpers/libraryMocks').audioMock);
@@ -34,15 +38,17 @@ jest.mock(
 );
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
 jest.mock('react-native-health-connect', () =>
-  jest.requireActual('react-native-health-connect/lib/commonjs/constants'),
+  jest.requireActual('../helpers/libraryMocks').createHealthConnectMock(),
 );
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 jest.mock('@/lib/logError');
 
+const COLD_TRANSFORM_TIMEOUT_MS = 400_000;
 const TAB_HEADINGS = {
   Timer: 'Timer',
   Run: 'Roadwork',
   Nutrition: 'Nutrition',
+  Camp: 'Camp',
   History: 'History',
 };
 
@@ -57,21 +63,25 @@ async function storeSignedInUser() {
 }
 
 describe('the production entry', () => {
-  it('opens every tab offline with the real adapters, without an error', async () => {
-    await storeSignedInUser();
-    jest.useFakeTimers({ advanceTimers: true });
-    process.env.EXPO_PUBLIC_API_URL = 'http://api.invalid';
-    globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('offline'));
+  it(
+    'opens every tab offline with the real adapters, without an error',
+    async () => {
+      await storeSignedInUser();
+      jest.useFakeTimers({ advanceTimers: true });
+      process.env.EXPO_PUBLIC_API_URL = 'http://api.invalid';
+      globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('offline'));
 
-    jest.requireActual('@/index');
-    const Root = registerRootComponent.mock.calls[0][0];
-    render(<Root />);
-    for (const [name, heading] of Object.entries(TAB_HEADINGS)) {
-      fireEvent.press(await screen.findByRole('tab', { name }));
-      await screen.findByRole('heading', { name: heading });
-    }
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+      jest.requireActual('@/index');
+      const Root = registerRootComponent.mock.calls[0][0];
+      render(<Root />);
+      for (const [name, heading] of Object.entries(TAB_HEADINGS)) {
+        fireEvent.press(await screen.findByRole('tab', { name }));
+        await screen.findByRole('heading', { name: heading });
+      }
+      await act(() => jest.advanceTimersByTimeAsync(1000));
 
-    expect(logError).not.toHaveBeenCalled();
-  });
+      expect(logError).not.toHaveBeenCalled();
+    },
+    COLD_TRANSFORM_TIMEOUT_MS,
+  );
 });

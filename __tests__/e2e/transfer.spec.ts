@@ -78,7 +78,7 @@ test("a run's route is shared as GPX", async ({ page }) => {
     await user.pushRecords(type, [samples[type]]);
   await launchApp(page, user);
   await openTab(page, 'History');
-  await getButton(page, /^Morning run/).click();
+  await getButton(page, /^\w+ run/).click();
 
   await pressButton(page, 'Share route as GPX');
 

@@ -30,4 +30,12 @@ export const notificationsMock = {
   getAllScheduledNotificationsAsync: async () => [],
 };
 
-export const healthKitMock = { CategoryValueSleepAnalysis: {} };
+export const healthKitMock = { CategoryValueSleepAnalysis: {}, isHealthDataAvailable: () => false };
+
+export function createHealthConnectMock() {
+  const constants = jest.requireActual('react-native-health-connect/lib/commonjs/constants');
+  return {
+    ...constants,
+    getSdkStatus: async () => constants.SdkAvailabilityStatus.SDK_UNAVAILABLE,
+  };
+}

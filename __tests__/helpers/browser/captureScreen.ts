@@ -11,6 +11,7 @@ const ANIMATION_TIMEOUT_MS = 350;
 /** Writes screenshots/NAME.SIZE.THEME.png for every size and theme, and runs axe in each theme. */
 export async function captureScreen(page, name, viewports = VIEWPORTS) {
   const initialViewport = page.viewportSize();
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const [size, viewport] of Object.entries(viewports)) {

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  grid: { flexGrow: 1, minWidth: '20%', paddingHorizontal: SPACING.sm },
+  grid: { flexGrow: 1, minWidth: '20%', paddingHorizontal: SPACING.xs },
   fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

@@ -10,4 +10,3 @@ import m0000 from './0000_initial.sql';
     }
   }
   
-// 252cf88c3dae
