@@ -11,7 +11,7 @@ import { createFreeTextTerm } from './freeText';
 import type { Term, TokenRange } from './term';
 import { EATING_WORDS, FILLER_PHRASES, NEGATION_PHRASES, NOTE_WORDS } from './vocabulary';
 
-const SEPARATORS = ['and', 'with', 'plus', 'on', ...EATING_WORDS];
+const SEPARATORS = ['and', 'with', 'plus', 'on', 'before', 'after', 'during', ...EATING_WORDS];
 const AMOUNT_WORDS = ['a', 'an', 'some', 'half'];
 // After another food, these name one dish: banana bread is not a banana and bread.
 const DISH_WORDS =

@@ -46,7 +46,7 @@ export function scanTerms(
   const candidates = tokens.map((_, index) =>
     [
       ...matchTrainingTerms(tokens, index),
-      ...matchTimeTerms(tokens, index),
+      ...matchTimeTerms(tokens, index).filter((term) => !spansPunctuation(tokens, term)),
       ...matchWeightTerms(tokens, index, weightUnit),
       ...matchWaterTerms(tokens, index),
       ...matchPersonTerms(tokens, index, squad),
@@ -78,4 +78,9 @@ export function scanTerms(
     }
   }
   return keepStatedTerms(tokens, terms);
+}
+
+/** "Seventy and a half, ten rounds" does not contain the time "half ten". */
+function spansPunctuation(tokens: Token[], { startIndex, endIndex }: Term): boolean {
+  return tokens.slice(startIndex, endIndex - 1).some(({ endsClause }) => endsClause);
 }

@@ -13,6 +13,11 @@ const RATE_SUFFIXES = listPhrases(
 const REFERENCE_DAY_PREFIXES = listPhrases(
   'from, from last, from this, than, since, until, till, by, ready for, fight, fight on',
 );
+const REFERENCE_ACTIVITY_PREFIXES = ['after', 'before', 'during'].flatMap((word) => [
+  word,
+  `${word} my`,
+  `${word} the`,
+]);
 const REFERENCE_CLOCK_PREFIXES = listPhrases('up at, bed at, finished at, until, till, by');
 
 /** Removes the terms whose context changes their meaning. Their words become free text. */
@@ -25,6 +30,7 @@ export function keepStatedTerms(tokens: Token[], terms: Term[]): Term[] {
     const gap = tokens.slice(previous?.endIndex ?? 0, term.startIndex);
     if (['activity', 'weight', 'portion'].includes(term.kind) && endsWithNegation(gap)) return [];
     if (term.kind === 'activity' && isSkippedItem(tokens, term, previous, next)) return [];
+    if (term.kind === 'activity' && isReferenceActivity(tokens, term, next)) return [];
     if (term.kind === 'weight' && !isBodyWeight(tokens, term, previous, next)) return [];
     if (SIZE_KINDS.includes(term.kind) && isPartial(tokens, term, gap)) return [];
     if (isReferenceTime(tokens, term, previous)) return [];
@@ -60,6 +66,20 @@ function isSkippedItem(tokens: Token[], term: Term, previous?: Term, next?: Term
     skipPhrases(tokens, verb.endIndex, ['my', 'the']) === object.startIndex &&
     (tokens[verb.startIndex]?.text === 'skipped' || object.kind === 'mealHour');
   return isObject(term, next) || isObject(previous, term);
+}
+
+/** "A shake after my run" logs no run, unless a size follows, as in "after my run of 5 km". */
+function isReferenceActivity(
+  tokens: Token[],
+  { startIndex, endIndex }: Term,
+  next?: Term,
+): boolean {
+  const hasSize =
+    next !== undefined &&
+    SIZE_KINDS.includes(next.kind) &&
+    !tokens[endIndex - 1]?.endsClause &&
+    skipPhrases(tokens, endIndex, ['of', 'for']) === next.startIndex;
+  return !hasSize && hasPhraseBefore(tokens, startIndex, REFERENCE_ACTIVITY_PREFIXES);
 }
 
 /** Without a word such as "weighed", a weight beside a lift or beside free text is a load or a target. */

@@ -145,7 +145,7 @@ export const NEGATION_PHRASES = listPhrases(`
     no, not, never, didnt, didnt make, dont, havent, couldnt, cant, wont, skipped, missed, cancel,
     cancelled, canceled, instead of, need, needs, want, wanted, should, meant, supposed,
     was going, was gonna, target, goal, aiming, move, moved, bought, buy, prepped, he, hes, she,
-    shes, who, opponent`);
+    shes, who, opponent, might, may, could, hoping, thinking`);
 
 /** A clause with one of these was cancelled, or has no single date. */
 export const VOIDING_PHRASES = [
