@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/environment';
 
-const LOCAL_START_HOUR = 19;
+const LOCAL_START_HOUR = 20;
 
 /** Returns a zone in which it is now evening, so that no run crosses midnight or a clock change. */
 function selectTimeZone(): string {
