@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { RoundSteppers } from '@/components/timer/setup/RoundSteppers';
 import { RangeSlider } from '@/components/ui/controls/RangeSlider';
@@ -31,6 +31,8 @@ import type { SessionInput } from './sessionFormSchema';
 export function SessionFields({ isTypeFixed }: { isTypeFixed?: boolean }): ReactElement {
   const { distanceUnit } = useProfile();
   const type = useWatch<SessionInput, 'type'>({ name: 'type' });
+  const { clearErrors } = useFormContext<SessionInput>();
+  useEffect(() => clearErrors(['distance', 'sparringPartner']), [clearErrors, type]);
   return (
     <>
       {!isTypeFixed && (

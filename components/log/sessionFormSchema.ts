@@ -52,7 +52,7 @@ export function createSessionSchema(
   clock: Clock,
 ): z.ZodType<Session, SessionInput> {
   const initial = toSessionInput(original, unit);
-  return z
+  const sessionSchema = z
     .object({
       type: z.enum(SESSION_TYPES),
       rpe: z.number().nullable(),
@@ -94,10 +94,20 @@ export function createSessionSchema(
           ),
           durationSec: duration,
           rounds: ROUND_SESSION_TYPES.includes(type) || original.source === 'timer' ? rounds : [],
-          sparringPartner: (type === 'sparring' && sparringPartner) || null,
+          sparringPartner: sparringPartner || null,
           mode: type === 'roadwork' ? mode : null,
           distanceM: type === 'roadwork' ? distanceM : null,
         };
       },
     );
+  return z.preprocess(clearHiddenFields, sessionSchema);
+}
+
+/** Blanks the text fields that `input.type` hides, so that their errors cannot block Save. */
+function clearHiddenFields(input: SessionInput): SessionInput {
+  return {
+    ...input,
+    sparringPartner: input.type === 'sparring' ? input.sparringPartner : '',
+    distance: input.type === 'roadwork' ? input.distance : '',
+  };
 }

@@ -63,3 +63,18 @@ describe('session form', () => {
     ).toMatch('10,000');
   });
 });
+
+describe('fields that depend on the session type', () => {
+  it.each([
+    ['distance', { distance: 'far' }],
+    ['sparringPartner', { sparringPartner: 'x'.repeat(201) }],
+  ])('ignores an invalid %s while it is hidden', (_name, edits) => {
+    expect(submitForm(createTestSession(), { type: 'pads', ...edits }).success).toBe(true);
+  });
+
+  it('rejects an invalid distance while it is shown', () => {
+    const { error } = submitForm(createTestSession(), { type: 'roadwork', distance: 'far' });
+
+    expect(error.issues).toMatchObject([{ path: ['distance'] }]);
+  });
+});
