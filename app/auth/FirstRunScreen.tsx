@@ -1,70 +1,29 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import * as z from 'zod';
 import { ProfileFields } from '@/components/account/ProfileFields';
-import { createProfileSchema } from '@/components/account/profileSchema';
 import { SwitchAccountButton } from '@/components/auth/SwitchAccountButton';
+import { useFirstRunForm } from '@/components/auth/useFirstRunForm';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipGroup } from '@/components/ui/controls/ChipGroup';
-import { createWeightSchema } from '@/components/ui/fields/fieldSchemas';
 import { FormWeightField } from '@/components/ui/fields/FormWeightField';
 import { Card } from '@/components/ui/layout/Card';
 import { ContentFrame } from '@/components/ui/screens/ContentFrame';
 import { PageBackdrop, PageHeader } from '@/components/ui/screens/PageHeader';
 import { AppText } from '@/components/ui/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { useAppRuntime, useUserRuntime } from '@/hooks/runtime/useRuntime';
-import { useToday } from '@/hooks/runtime/useClock';
-import { useAction } from '@/hooks/ui/useAction';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getText } from '@/i18n/getText';
-import { createChange } from '@/lib/db/records';
-import { getDefaultUnits } from '@/lib/domain/account/profile';
-import { toInstant } from '@/lib/domain/common/dates';
 import { WEIGHT_UNITS } from '@/lib/domain/common/weight';
-import type { Profile } from '@/types/records';
 
 const ROLES = ['fighter', 'coach'] as const;
 
 export function FirstRunScreen(): ReactElement {
-  const { userId, records, services } = useUserRuntime();
-  const suggestedName = useAppRuntime().authStore.getState().session?.suggestedName;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const today = useToday();
-  const [weighInId] = useState(services.createId);
-  const [role, setRole] = useState<Profile['role']>('fighter');
-  const [units, setUnits] = useState(getDefaultUnits(services.appHost.regionCode));
-  const form = useForm({
-    resolver: zodResolver(
-      createProfileSchema(today).and(z.object({ kg: createWeightSchema(units.weightUnit) })),
-    ),
-    defaultValues: {
-      name: suggestedName ?? '',
-      dob: null,
-      maxHr: '',
-      sex: null,
-      heightCm: '',
-      kg: '',
-    },
-  });
-  const submission = useAction(() =>
-    form.handleSubmit(({ kg, ...fields }) =>
-      records.applyChanges([
-        createChange('profile', { id: userId, role, restingHr: null, ...units, ...fields }),
-        createChange('weigh_in', {
-          id: weighInId,
-          measuredAt: toInstant(services.clock.now()),
-          localDate: today,
-          kg,
-        }),
-      ]),
-    )(),
-  );
+  const { form, role, setRole, units, setUnits, submission } = useFirstRunForm();
 
   return (
     <FormProvider {...form}>
