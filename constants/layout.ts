@@ -14,6 +14,7 @@ export const SIZE = {
   touchTarget: 44,
   gloveTarget: 76,
   button: 54,
+  largeButton: 62,
   tile: 38,
   icon: 20,
   smallIcon: 16,

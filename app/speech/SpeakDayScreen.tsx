@@ -68,7 +68,8 @@ export function SpeakDayScreen({ navigation }: ScreenProps<'SpeakDay'>): ReactEl
   async function submitDay(): Promise<void> {
     const incompleteItem = items.find(lacksFighters);
     if (speechInput.isListening) return speechInput.toggleListening();
-    if (text.trim()) return showToast({ message: getText('speech.day.unparsedText') });
+    if (text.trim())
+      return showToast({ message: getText('speech.day.unparsedText'), isError: true });
     if (items.length === 0) return speechInput.toggleListening();
     if (incompleteItem) return setEditedItem(incompleteItem);
     await saveDay(items);

@@ -10,6 +10,8 @@ export interface ToastStatus {
   toast: Toast | null;
   /** The mounted hosts. Only the last one shows the toast, because a sheet covers the others. */
   hostIds: string[];
+  /** The heights of the controls at the bottom of the focused screen, which a toast must clear. */
+  clearances: { height: number }[];
   showToast(toast: Toast): void;
   hideToast(): void;
 }
@@ -18,6 +20,7 @@ export function createToastStore(): StoreApi<ToastStatus> {
   return createStore<ToastStatus>((set) => ({
     toast: null,
     hostIds: [],
+    clearances: [],
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
   }));

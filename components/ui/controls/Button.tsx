@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   small: { minHeight: SIZE.touchTarget, borderRadius: RADIUS.smallButton },
   regular: { minHeight: SIZE.button, borderRadius: RADIUS.button },
-  large: { minHeight: 62, borderRadius: RADIUS.pill },
+  large: { minHeight: SIZE.largeButton, borderRadius: RADIUS.pill },
   glove: { minHeight: SIZE.gloveTarget + SPACING.md, borderRadius: RADIUS.pill },
 });

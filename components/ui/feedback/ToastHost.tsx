@@ -38,8 +38,7 @@ export function ToastHost(): ReactElement | null {
 function ToastBar({ toast, onHide }: { toast: Toast; onHide: () => void }): ReactElement {
   const { colors } = DARK_THEME;
   const insets = useSafeAreaInsets();
-  const tone = toast.isError ? 'danger' : 'success';
-  const Icon = TONE_ICONS[tone];
+  const clearance = useStore(useAppRuntime().toastStore, (status) => status.clearances.at(-1));
   const action = useAction(() => {
     onHide();
     return toast.action?.onPress();
@@ -57,11 +56,11 @@ function ToastBar({ toast, onHide }: { toast: Toast; onHide: () => void }): Reac
   // An error is at the top, where an open keyboard cannot cover it.
   const position = toast.isError
     ? { top: insets.top + SPACING.md }
-    : { bottom: insets.bottom + SIZE.tabBar + SPACING.xxl };
+    : { bottom: clearance?.height ?? insets.bottom + SIZE.tabBar + SPACING.xxl };
   return (
     <View style={[styles.container, position]}>
       <Row role="status" style={[styles.toast, { backgroundColor: colors.raised }]}>
-        <Icon size={SIZE.icon} color={colors[tone]} />
+        {toast.isError && <TONE_ICONS.danger size={SIZE.icon} color={colors.danger} />}
         <View style={styles.message}>
           <AppText variant="bodyStrong">{toast.message}</AppText>
         </View>

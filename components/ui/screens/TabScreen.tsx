@@ -3,16 +3,19 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
-import { SPACING } from '@/constants/layout';
+import { SIZE, SPACING } from '@/constants/layout';
 import { useSyncStatus } from '@/hooks/data/useSyncStatus';
 import { useAction } from '@/hooks/ui/useAction';
 import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import { useTheme } from '@/hooks/ui/useTheme';
+import { useToastClearance } from '@/hooks/ui/useToastClearance';
 import { Stack } from '../layout/Stack';
 import { ContentFrame, useContentFrameStyle } from './ContentFrame';
 import { DetailPane } from './DetailPane';
 import { PageBackdrop, PageHeader, type PageHeaderProps } from './PageHeader';
 import { ScreenStatusBar } from './ScreenStatusBar';
+
+const FOOTER_HEIGHT = SIZE.largeButton + SPACING.sm;
 
 /** A virtualized list that follows a screen's children. */
 export interface ScreenList<Item> {
@@ -32,7 +35,7 @@ interface TabScreenProps<Item> extends PageHeaderProps {
   listFlex?: number;
   /** For a detail that has its own list and input, and so must not scroll. */
   isDetailFixed?: boolean;
-  /** Stays above the tab bar. */
+  /** One large Button, which stays above the tab bar. */
   footer?: ReactNode;
 }
 
@@ -53,6 +56,7 @@ export function TabScreen<Item>({
   const tabBarClearance = {
     paddingBottom: (useContext(BottomTabBarHeightContext) ?? insets.bottom) + SPACING.md,
   };
+  useToastClearance(tabBarClearance.paddingBottom + (footer ? FOOTER_HEIGHT : 0));
   const header = <PageHeader {...headerProps} />;
   const isSplit = useIsTablet() && detail !== undefined;
 
