@@ -4,7 +4,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ToastHost } from '@/components/ui/feedback/ToastHost';
@@ -29,6 +29,11 @@ export function App(): ReactElement | null {
   useEffect(() => {
     if (isReady) services.appHost.hideSplashScreen();
   }, [isReady, services]);
+
+  useEffect(() => {
+    // Native dialogs follow this override. react-native-web has no setColorScheme.
+    Appearance.setColorScheme?.(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   if (!isReady) return null;
   const scheme = preference === 'system' ? systemScheme : preference;

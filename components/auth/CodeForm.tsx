@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { TextField } from '@/components/ui/fields/TextField';
 import { Row, Stack } from '@/components/ui/layout/Stack';
@@ -28,6 +29,16 @@ export function CodeForm({
     await requestLink(email);
     setFeedback({ hint: getText('auth.linkSent.resent') });
   }, showError);
+
+  // Sign-in is outside the navigator, so the back button would close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
 
   return (
     <Stack>

@@ -53,9 +53,9 @@ export function useMonthSessions(
 
 export function useRepeatSession(): Action<[Session]> {
   const { clock, createId } = useServices();
-  const saveQuickly = useQuickSave();
+  const saveRecord = useQuickSave();
   return useAction((original: Session) =>
-    saveQuickly(
+    saveRecord(
       'session',
       repeatSession(original, createId(), clock.now()),
       getText('history.log.saved', { type: getText(`common.sessionTypes.${original.type}`) }),

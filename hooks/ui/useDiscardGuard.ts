@@ -1,33 +1,36 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
   /** Runs `action` with the guard off, so that it can leave the screen. */
-  runUnguarded: (action: () => Promise<unknown> | void) => Promise<void>;
+  runWithoutGuard: (action: () => Promise<unknown> | void) => Promise<void>;
 }
 
-/** Holds back navigation away from a screen with unsaved input. */
+/** Blocks navigation away from a screen with unsaved input. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
   const isUnguardedRef = useRef(false);
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (isUnguardedRef.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    if (isUnguardedRef.current) return navigation.dispatch(data.action);
+    // A sheet does not avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    setPendingAction(data.action);
   });
 
   return {
-    isConfirming: heldAction !== null,
+    isConfirming: pendingAction !== null,
     confirmDiscard() {
-      setHeldAction(null);
-      if (heldAction) navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
     },
-    cancelDiscard: () => setHeldAction(null),
-    async runUnguarded(action) {
+    cancelDiscard: () => setPendingAction(null),
+    async runWithoutGuard(action) {
       isUnguardedRef.current = true;
       try {
         await action();

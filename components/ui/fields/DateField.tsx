@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { SIZE } from '@/constants/layout';
 import { useToday } from '@/hooks/runtime/useClock';
 import { useServices } from '@/hooks/runtime/useRuntime';
@@ -38,6 +38,15 @@ export function DateField({
   const { isDark } = useTheme();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
   const modes: PickerMode[] = hasTime ? ['date', 'time'] : ['date'];
+  const pickerValue = value ?? initialValue ?? new Date(clock.now());
+
+  function togglePicker(mode: PickerMode): void {
+    Keyboard.dismiss();
+    setOpenMode(openMode === mode ? null : mode);
+    // The iOS picker has no confirm button, and never reports the value that it opens on.
+    if (value === null && openMode !== mode && Platform.OS === 'ios') onChange(pickerValue);
+  }
+
   return (
     <Field {...fieldProps}>
       <Row gap="sm">
@@ -48,10 +57,7 @@ export function DateField({
             mode={mode}
             value={value}
             isOpen={openMode === mode}
-            onPress={() => {
-              Keyboard.dismiss();
-              setOpenMode(openMode === mode ? null : mode);
-            }}
+            onPress={() => togglePicker(mode)}
           />
         ))}
       </Row>
@@ -60,7 +66,7 @@ export function DateField({
           key={openMode}
           label={fieldProps.label}
           mode={openMode}
-          value={value ?? initialValue ?? new Date(clock.now())}
+          value={pickerValue}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           isDark={isDark}

@@ -28,6 +28,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(error !== undefined, isFocused);
+  const hasMaxHeight = StyleSheet.flatten(style)?.maxHeight !== undefined;
   return (
     <Field label={label} hint={hint} error={error} isFlexible={isFlexible} hidesLabel={hidesLabel}>
       <View style={boxStyle}>
@@ -37,6 +38,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.muted}
+          // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={!inputProps.multiline || hasMaxHeight}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

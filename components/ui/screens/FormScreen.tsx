@@ -37,10 +37,10 @@ export function FormScreen<Input extends FieldValues, Output>({
   const submission = useAction(async () => {
     // The second tap of a double tap can arrive while the screen slides out.
     if (navigation.isFocused())
-      await form.handleSubmit((values) => guard.runUnguarded(() => onSubmit(values)))();
+      await form.handleSubmit((values) => guard.runWithoutGuard(() => onSubmit(values)))();
   });
   const removal = useAction(() =>
-    guard.runUnguarded(async () => {
+    guard.runWithoutGuard(async () => {
       await deletion?.onDelete();
       if (navigation.isFocused()) navigation.goBack();
     }),

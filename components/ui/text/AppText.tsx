@@ -27,6 +27,7 @@ export function AppText({
         styles.text,
         isCentered && styles.centered,
         style,
+        props.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...props}
     />
@@ -36,4 +37,7 @@ export function AppText({
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
+  // iOS scales the font but not lineHeight. If pixel rounding makes the frame shorter than
+  // lineHeight, no size fits and the text is drawn at 4 points.
+  fitted: { lineHeight: undefined },
 });
