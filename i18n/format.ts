@@ -73,7 +73,7 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
 }
 
 /** Puts no-break spaces in each joined detail, so that a line does not break inside "4:51 /km". */
-export function keepDetailsTogether(text: string): string {
+export function preventDetailWrapping(text: string): string {
   return joinDetails(
     ...text.split(DETAIL_SEPARATOR).map((detail) => detail.replaceAll(' ', '\u00A0')),
   );

@@ -19,7 +19,11 @@ const LANDSCAPE_VIEWPORTS = {
   upright: { width: 820, height: 1180 },
   phone: { width: 844, height: 390 },
 };
-const TALL_VIEWPORTS = { small: { width: 360, height: 1200 }, phone: { width: 390, height: 1200 } };
+const TALL_VIEWPORTS = {
+  small: { width: 360, height: 1200 },
+  tablet: { width: 820, height: 1180 },
+  phone: { width: 390, height: 1200 },
+};
 
 test('running timer', async ({ page }) => {
   await launchAsNewUser(page, { tier: 'pro' });

@@ -41,12 +41,12 @@ export function BarcodeScreen({ navigation, route }: ScreenProps<'Barcode'>): Re
   });
 
   /** A misread is ignored, because the next frame usually reads correctly. */
-  function lookUpScanned({ digits, isUpcE }: ScannedBarcode): void {
+  function lookUpScannedBarcode({ digits, isUpcE }: ScannedBarcode): void {
     const { barcode } = normalizeBarcode(digits, isUpcE);
     if (barcode) void lookup.run(barcode);
   }
 
-  function lookUpTyped(): void {
+  function lookUpTypedBarcode(): void {
     const { barcode, error } = normalizeBarcode(typedText);
     setTypedError(error);
     if (barcode) void lookup.run(barcode);
@@ -67,16 +67,16 @@ export function BarcodeScreen({ navigation, route }: ScreenProps<'Barcode'>): Re
               setTypedText(text);
               setTypedError(undefined);
             }}
-            onSubmitEditing={lookUpTyped}
+            onSubmitEditing={lookUpTypedBarcode}
           />
-          <Button label={getText('nutrition.barcode.submit')} onPress={lookUpTyped} />
+          <Button label={getText('nutrition.barcode.submit')} onPress={lookUpTypedBarcode} />
         </>
       }
     >
       <CameraPreview
         heightFraction={FRAME_HEIGHT_FRACTION}
         caption={getText('nutrition.barcode.hint')}
-        onBarcode={lookUpScanned}
+        onBarcode={lookUpScannedBarcode}
       >
         <View style={[styles.guide, { borderColor: colors.onAccent }]} />
       </CameraPreview>

@@ -21,7 +21,7 @@ import { useToday } from '@/hooks/runtime/useClock';
 import { formatRelativeDate, joinDetails } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 import { sumMacros } from '@/lib/domain/nutrition/macros';
-import { countEntriesOf, getSuggestionKey } from '@/lib/domain/nutrition/suggestions';
+import { countMatchingEntries, getSuggestionKey } from '@/lib/domain/nutrition/suggestions';
 import type { ScreenProps } from '@/types/navigation/root';
 
 export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'>): ReactElement {
@@ -80,7 +80,7 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
                   <SuggestionRow
                     key={getSuggestionKey(suggestion)}
                     suggestion={suggestion}
-                    entryCount={countEntriesOf(suggestion, entries)}
+                    entryCount={countMatchingEntries(suggestion, entries)}
                     localDate={localDate}
                     onPress={() =>
                       navigation.navigate('FoodAmount', forms.getAmountParams(suggestion))

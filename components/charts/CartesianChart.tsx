@@ -5,7 +5,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import type { Range } from '@/lib/domain/common/numbers';
 import { ChartCanvas, ChartLabel } from './ChartCanvas';
 
-const MARGIN = { top: 8, right: 38, bottom: 22, left: 2 };
+export const CHART_MARGIN = { top: 8, right: 38, bottom: 22, left: 2 };
 const Y_TICK_COUNT = 3;
 const EDGE_ZONE = 8;
 
@@ -42,10 +42,10 @@ export function CartesianChart({
     <ChartCanvas summary={summary} height={height}>
       {(width) => {
         const plot = {
-          left: MARGIN.left,
-          right: width - MARGIN.right,
-          top: MARGIN.top,
-          bottom: height - MARGIN.bottom,
+          left: CHART_MARGIN.left,
+          right: width - CHART_MARGIN.right,
+          top: CHART_MARGIN.top,
+          bottom: height - CHART_MARGIN.bottom,
         };
         const scaleX = scaleLinear([xRange.min, xRange.max], [plot.left, plot.right]);
         const scaleY = scaleLinear([yRange.min, yRange.max], [plot.bottom, plot.top]);

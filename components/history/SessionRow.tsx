@@ -4,7 +4,7 @@ import { Metric } from '@/components/ui/text/Metric';
 import { MODE_ICONS } from '@/constants/roadwork';
 import { SESSION_TYPE_STYLES } from '@/constants/sessionTypes';
 import { useProfile } from '@/hooks/account/useProfile';
-import { formatTime, getDurationQuantity, joinDetails, keepDetailsTogether } from '@/i18n/format';
+import { formatTime, getDurationQuantity, joinDetails, preventDetailWrapping } from '@/i18n/format';
 import type { Session } from '@/types/records';
 import { getSessionDetails, getSessionTitle } from './sessionText';
 
@@ -23,7 +23,7 @@ export function SessionRow({ session, dateText, onPress }: SessionRowProps): Rea
       {...(session.mode && { icon: MODE_ICONS[session.mode] })}
       title={getSessionTitle(session)}
       subtitle={
-        keepDetailsTogether(joinDetails(dateText, getSessionDetails(session, distanceUnit))) ||
+        preventDetailWrapping(joinDetails(dateText, getSessionDetails(session, distanceUnit))) ||
         formatTime(session.startAt)
       }
       trailing={<Metric variant="metricSmall" {...getDurationQuantity(session.durationSec)} />}

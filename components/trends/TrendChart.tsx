@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { G, Line, Rect } from 'react-native-svg';
-import { CartesianChart, type ChartScales } from '@/components/charts/CartesianChart';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { G, Line } from 'react-native-svg';
+import { CartesianChart, CHART_MARGIN, type ChartScales } from '@/components/charts/CartesianChart';
 import { BarMark, DotMark, LineMark } from '@/components/charts/marks';
 import { useToday } from '@/hooks/runtime/useClock';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -28,7 +29,29 @@ interface TrendChartProps {
 }
 
 export function TrendChart(props: TrendChartProps): ReactElement {
-  const { metric, points, average, formatValue, onSelectWeek } = props;
+  const { metric, points, onSelectWeek } = props;
+  return (
+    <View>
+      <TrendPlot {...props} />
+      {points.length <= MAX_DETAILED_WEEK_COUNT && (
+        <View aria-hidden style={styles.weekTargets}>
+          {points.map(({ weekStart }) => (
+            <Pressable
+              key={weekStart}
+              testID={`${metric}-${weekStart}`}
+              tabIndex={-1}
+              style={styles.weekTarget}
+              onPress={() => onSelectWeek(weekStart)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function TrendPlot(props: TrendChartProps): ReactElement {
+  const { metric, points, average, formatValue } = props;
   const { colors } = useTheme();
   const today = useToday();
   const values = points.flatMap(({ y }) => y ?? []);
@@ -64,18 +87,6 @@ export function TrendChart(props: TrendChartProps): ReactElement {
               strokeWidth={1.5}
             />
           )}
-          {points.length <= MAX_DETAILED_WEEK_COUNT &&
-            points.map(({ x, weekStart }) => (
-              <Rect
-                key={weekStart}
-                testID={`${metric}-${weekStart}`}
-                x={scales.scaleX(x - 0.5)}
-                width={scales.scaleX(1) - scales.scaleX(0)}
-                height={scales.plot.bottom}
-                fill={colors.transparent}
-                onPress={() => onSelectWeek(weekStart)}
-              />
-            ))}
         </>
       )}
     </CartesianChart>
@@ -117,3 +128,8 @@ function getAxisRange(metric: TrendMetric, { min, max }: Range): Range {
   if (metric === 'pace') return { min: max + padding, max: Math.max(0, min - padding) };
   return { min: min - padding, max: max + padding };
 }
+
+const styles = StyleSheet.create({
+  weekTargets: { position: 'absolute', ...CHART_MARGIN, flexDirection: 'row' },
+  weekTarget: { flex: 1 },
+});

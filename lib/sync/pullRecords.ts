@@ -3,7 +3,7 @@ import type { Database, QueryBuilder } from '@/lib/db/database';
 import { readLocalValue, writeLocalValue } from '@/lib/db/localValues';
 import { isRecordType } from '@/lib/db/recordTables';
 import { loadVersions, type RecordVersion, saveVersions, SYNC_CURSOR } from '@/lib/db/syncQueue';
-import { adoptRecords, type WireRecord } from './wireRecords';
+import { applyServerRecords, type WireRecord } from './wireRecords';
 
 /** Pulls pages until none is left. Each page commits together with its cursor. */
 export async function pullRecords(database: Database, api: Api): Promise<void> {
@@ -37,6 +37,6 @@ async function applyPage(db: QueryBuilder, records: WireRecord[]): Promise<void>
       requeuedVersions.push({ ...version, syncState: 'pending' });
     }
   }
-  await adoptRecords(db, newerRecords);
+  await applyServerRecords(db, newerRecords);
   await saveVersions(db, requeuedVersions);
 }

@@ -4,7 +4,7 @@ import type { Database, QueryBuilder } from '@/lib/db/database';
 import { groupByType, listRecordsById } from '@/lib/db/recordTables';
 import { listVersions, loadVersions, type RecordVersion, saveVersions } from '@/lib/db/syncQueue';
 import type { ApiSchemas, RecordType } from '@/types/records';
-import { adoptRecords, type WireRecord } from './wireRecords';
+import { applyServerRecords, type WireRecord } from './wireRecords';
 
 type PushResult = ApiSchemas['PushResult'];
 
@@ -96,5 +96,5 @@ async function applyResults(
     }
   }
   await saveVersions(db, settledVersions);
-  await adoptRecords(db, newerRecords);
+  await applyServerRecords(db, newerRecords);
 }

@@ -6,7 +6,7 @@ import type { ApiSchemas, RecordChange, RecordType } from '@/types/records';
 export type WireRecord = ApiSchemas['SyncRecord'] & { type: RecordType };
 
 /** Overwrites local rows with the server's `records` and marks them as synced. */
-export async function adoptRecords(db: QueryBuilder, records: WireRecord[]): Promise<void> {
+export async function applyServerRecords(db: QueryBuilder, records: WireRecord[]): Promise<void> {
   await replaceRows(
     db,
     records.map(

@@ -185,7 +185,7 @@ describe('when access ends', () => {
 });
 
 describe('after 7 days offline', () => {
-  async function reopenAfter(durationMs) {
+  async function reopenRuntimeAfter(durationMs) {
     const { gym, note } = await createGymWithFighter();
     const phone = await openPhone(gym.coach);
     await phone.setOffline(true);
@@ -199,11 +199,11 @@ describe('after 7 days offline', () => {
     [7 * DAY_MS - 3_600_000, false],
     [7 * DAY_MS + 1, true],
   ])('at %i ms the cache is empty: %s', async (durationMs, expected) => {
-    expect((await dumpCache(await reopenAfter(durationMs))) === '[]').toBe(expected);
+    expect((await dumpCache(await reopenRuntimeAfter(durationMs))) === '[]').toBe(expected);
   });
 
   it('keeps unsent writes', async () => {
-    const { database } = await reopenAfter(30 * DAY_MS);
+    const { database } = await reopenRuntimeAfter(30 * DAY_MS);
 
     expect(await database.read((db) => listWrites(db, 'pending'))).toHaveLength(1);
   });

@@ -11,7 +11,7 @@ import { createTestUser } from '../../helpers/testUser';
 
 const server = setUpTestServer();
 
-async function syncInTurn(...devices) {
+async function syncDevicesSequentially(...devices) {
   for (const device of devices) await device.syncStore.getState().requestSync();
 }
 
@@ -24,14 +24,14 @@ it('leaves 3 of 5 portions on two devices that each logged one offline', async (
     'batch_recipe',
     createTestRecipe({ ingredients: [toIngredient(createTestEntry())] }),
   );
-  await syncInTurn(...devices);
+  await syncDevicesSequentially(...devices);
 
   for (const { fakes, records } of devices) {
     fakes.network.controls.setState({ isOffline: true });
     await records.saveRecord('food_entry', createTestPortion());
   }
   devices.forEach(({ fakes }) => fakes.network.controls.setState({ isOffline: false }));
-  await syncInTurn(...devices, ...devices);
+  await syncDevicesSequentially(...devices, ...devices);
 
   for (const { database } of devices)
     expect(await database.read(listBatches)).toMatchObject([{ portionsLeft: 3 }]);

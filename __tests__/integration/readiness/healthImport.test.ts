@@ -15,7 +15,7 @@ let runtime;
 
 const listDays = () => listRecords(runtime, 'readiness');
 
-function importWith(state) {
+function runHealthImport(state) {
   runtime.fakes.healthStore.controls.setState(state);
   return importHealthData(runtime);
 }
@@ -37,25 +37,25 @@ describe('the first health import', () => {
     [true, 77],
     [false, 80],
   ])('with hasHrv=%s scores today as %d', async (hasHrv, expected) => {
-    await importWith({ sleepMin: 420, restingHr: 53, hrvMs: 60, hasHrv });
+    await runHealthImport({ sleepMin: 420, restingHr: 53, hrvMs: 60, hasHrv });
 
     expect((await listDays()).at(-1).score).toBe(expected);
   });
 
   it.each(['denied', 'unavailable'])('does not read a store that is %s', async (access) => {
-    expect(await importWith({ access, isFailing: true })).toEqual({ state: access });
+    expect(await runHealthImport({ access, isFailing: true })).toEqual({ state: access });
   });
 
   it('does not read after a disconnect', async () => {
     await disconnectHealthStore(runtime);
 
-    expect(await importWith({ isFailing: true })).toEqual({ state: 'disconnected' });
+    expect(await runHealthImport({ isFailing: true })).toEqual({ state: 'disconnected' });
   });
 
   it('is repeated in full after it found nothing', async () => {
-    await importWith({ hasSamples: false });
+    await runHealthImport({ hasSamples: false });
 
-    await importWith({ hasSamples: true });
+    await runHealthImport({ hasSamples: true });
 
     expect(await listDays()).toHaveLength(15);
   });
@@ -72,7 +72,7 @@ describe('a later health import', () => {
     const entry = { localDate: TEST_DATE, source, restingHr, sleepMin: 450 };
     await runtime.database.write((db) => writeReadinessEntries(db, [entry], TEST_NOW_MS));
 
-    await importWith({ restingHr: 60, sleepMin: 400 });
+    await runHealthImport({ restingHr: 60, sleepMin: 400 });
 
     expect((await listDays()).at(-1)).toMatchObject({ restingHr, sleepMin: 400 });
   });

@@ -5,7 +5,7 @@ import { listRecords } from '../../helpers/testRuntime';
 beforeEach(() => jest.useFakeTimers({ now: TEST_NOW_MS }));
 
 describe('process death at 2 km', () => {
-  async function relaunchAfter(gapSec, { isPhoneLocked = false, ...options } = {}) {
+  async function relaunchAppAfter(gapSec, { isPhoneLocked = false, ...options } = {}) {
     const killed = await startTestRecording(options);
     await killed.advanceTime(500);
     await killed.close();
@@ -23,14 +23,14 @@ describe('process death at 2 km', () => {
   ])(
     'after %s s with isPhoneLocked %s, isInterrupted is %s',
     async (gapSec, isPhoneLocked, expected) => {
-      const recorder = await relaunchAfter(gapSec, { isPhoneLocked });
+      const recorder = await relaunchAppAfter(gapSec, { isPhoneLocked });
 
       expect(recorder.getState().recording.isInterrupted).toBe(expected);
     },
   );
 
   it('saves one session with its points, ending at the last one', async () => {
-    const recorder = await relaunchAfter(3600);
+    const recorder = await relaunchAppAfter(3600);
 
     await recorder.saveSession();
 
@@ -41,7 +41,7 @@ describe('process death at 2 km', () => {
   });
 
   it('resumes into the same session', async () => {
-    const recorder = await relaunchAfter(300);
+    const recorder = await relaunchAppAfter(300);
 
     await recorder.getState().resumeRecording();
     await recorder.advanceTime(100);
@@ -53,7 +53,7 @@ describe('process death at 2 km', () => {
   });
 
   it('stops the updates that the killed process left running', async () => {
-    const recorder = await relaunchAfter(3600, { isPhoneLocked: true });
+    const recorder = await relaunchAppAfter(3600, { isPhoneLocked: true });
 
     await recorder.advanceTime(1);
 
@@ -61,7 +61,7 @@ describe('process death at 2 km', () => {
   });
 
   it('keeps timing a run that has no location', async () => {
-    const recorder = await relaunchAfter(300, { access: 'denied' });
+    const recorder = await relaunchAppAfter(300, { access: 'denied' });
 
     expect(recorder.getState().metrics).toMatchObject({ state: 'recording', movingSec: 800 });
   });

@@ -1,7 +1,7 @@
 import { writeLocalValue } from '@/lib/db/localValues';
 import { createChange } from '@/lib/db/records';
 import { SYNC_CURSOR } from '@/lib/db/syncQueue';
-import { adoptRecords } from '@/lib/sync/wireRecords';
+import { applyServerRecords } from '@/lib/sync/wireRecords';
 import { createTestSession, createTestWeighIn } from '../../helpers/records';
 import { createTestFakes } from '../../helpers/testFakes';
 import { listRecords, openTestRuntime, waitForState } from '../../helpers/testRuntime';
@@ -92,7 +92,7 @@ describe('sync store', () => {
     const { database, requestSync } = await openSyncedDevice();
     const { id, ...data } = createTestWeighIn();
     await database.write(async (db) => {
-      await adoptRecords(db, [{ type: 'weigh_in', id, updatedAt: 1, deleted: false, data }]);
+      await applyServerRecords(db, [{ type: 'weigh_in', id, updatedAt: 1, deleted: false, data }]);
       await writeLocalValue(db, SYNC_CURSOR, '7-1');
     });
 

@@ -33,7 +33,7 @@ const SQUAD = rankSquad(
 );
 
 describe('rankSquad', () => {
-  it('sorts by concern, then by name', () => {
+  it('sorts by alert, then by name', () => {
     expect(SQUAD.map(({ fighter }) => fighter.name)).toEqual([
       'Unsafe',
       'Behind',
@@ -52,8 +52,8 @@ describe('rankSquad', () => {
       'refuelling after the official weigh-in',
       { ...createCutFields(70, 0), camps: [{ ...createSquadCamp(TODAY), officialKg: 66 }] },
     ],
-  ])('finds no concern in %s', (_description, fields) => {
-    expect(createEntry(fields).concern).toBeNull();
+  ])('finds no alert in %s', (_description, fields) => {
+    expect(createEntry(fields).alert).toBeNull();
   });
 
   it('does not show yesterday’s readiness', () => {

@@ -7,17 +7,17 @@ import { StatusBadge } from '@/components/ui/feedback/StatusBadge';
 import { getText } from '@/i18n/getText';
 import type { SquadEntry } from '@/lib/domain/gym/squad';
 
-/** The fighter's concern, or else their make-weight status. */
+/** The fighter's alert, or else their make-weight status. */
 export function FighterBadge({
-  entry: { concern, makeWeight, camp },
+  entry: { alert, makeWeight, camp },
 }: {
   entry: SquadEntry;
 }): ReactElement | null {
-  if (concern === 'low_readiness')
+  if (alert === 'low_readiness')
     return (
       <StatusBadge tone="warning" icon={BatteryLow} label={getText('gym.squad.lowReadiness')} />
     );
-  if (concern === 'inactive')
+  if (alert === 'inactive')
     return <StatusBadge tone="muted" icon={Moon} label={getText('gym.squad.inactive')} />;
   if (makeWeight) return <MakeWeightBadge status={makeWeight.status} />;
   return camp && <OfficialWeightBadge camp={camp} />;

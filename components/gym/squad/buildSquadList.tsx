@@ -40,9 +40,9 @@ export function buildSquadList(
   getItemProps: GetItemProps,
 ): ScreenList<SquadEntry[]> {
   const items = [
-    ...entries.filter((entry) => entry.concern).map((entry) => [entry]),
+    ...entries.filter((entry) => entry.alert).map((entry) => [entry]),
     ...splitIntoChunks(
-      entries.filter((entry) => !entry.concern),
+      entries.filter((entry) => !entry.alert),
       ROWS_PER_CARD,
     ),
   ];
@@ -50,7 +50,7 @@ export function buildSquadList(
     items,
     getKey: (chunk) => `card-${items.indexOf(chunk)}`,
     renderItem: (chunk) =>
-      chunk[0]?.concern ? (
+      chunk[0]?.alert ? (
         <SquadCard {...getItemProps(chunk[0])} />
       ) : (
         <LabelledListCard

@@ -9,7 +9,7 @@ import { matchesName } from './members';
 const MIN_INACTIVE_DAYS = 7;
 
 /** From most to least urgent. */
-const CONCERNS = ['unsafe', 'behind', 'low_readiness', 'inactive', null] as const;
+const ALERTS = ['unsafe', 'behind', 'low_readiness', 'inactive', null] as const;
 
 export const SQUAD_FILTERS = ['all', 'attention', 'inCamp', 'trainedToday'] as const;
 export type SquadFilter = (typeof SQUAD_FILTERS)[number];
@@ -25,25 +25,25 @@ export interface SquadEntry {
   daysToFight: number | null;
   makeWeight: MakeWeightSummary | null;
   /** The most urgent reason for the coach's attention. */
-  concern: (typeof CONCERNS)[number];
+  alert: (typeof ALERTS)[number];
 }
 
 const PREDICATE_BY_FILTER: Record<SquadFilter, (entry: SquadEntry) => boolean> = {
   all: () => true,
-  attention: (entry) => entry.concern !== null,
+  attention: (entry) => entry.alert !== null,
   inCamp: (entry) => entry.isInCamp,
   trainedToday: (entry) => entry.daysSinceSession === 0,
 };
 
 const nameCollator = new Intl.Collator('en');
 
-/** Sorts by concern, then by name. */
+/** Sorts by alert, then by name. */
 export function rankSquad(fighters: SquadFighter[], today: LocalDate): SquadEntry[] {
   return fighters
     .map((fighter) => buildEntry(fighter, today))
     .sort(
       (first, second) =>
-        CONCERNS.indexOf(first.concern) - CONCERNS.indexOf(second.concern) ||
+        ALERTS.indexOf(first.alert) - ALERTS.indexOf(second.alert) ||
         nameCollator.compare(first.fighter.name, second.fighter.name),
     );
 }
@@ -73,13 +73,13 @@ function buildEntry(fighter: SquadFighter, today: LocalDate): SquadEntry {
     daysToFight: camp && getDaysToFight(camp, today),
     makeWeight: camp && summarizeMakeWeight(camp, latestWeighIn, today),
   };
-  return { ...figures, concern: findConcern(figures, today) };
+  return { ...figures, alert: findAlert(figures, today) };
 }
 
-function findConcern(
-  { fighter, makeWeight, readinessScore, daysSinceSession }: Omit<SquadEntry, 'concern'>,
+function findAlert(
+  { fighter, makeWeight, readinessScore, daysSinceSession }: Omit<SquadEntry, 'alert'>,
   today: LocalDate,
-): SquadEntry['concern'] {
+): SquadEntry['alert'] {
   if (makeWeight?.status === 'unsafe' || makeWeight?.status === 'behind') return makeWeight.status;
   if (readinessScore !== null && getReadinessBand(readinessScore) === 'low') return 'low_readiness';
   const inactiveDays =

@@ -26,7 +26,10 @@ export function getSuggestionKey({ food }: FoodSuggestion): string {
   return getFoodKey(food.id, food.name);
 }
 
-export function countEntriesOf(suggestion: FoodSuggestion, entries: readonly FoodEntry[]): number {
+export function countMatchingEntries(
+  suggestion: FoodSuggestion,
+  entries: readonly FoodEntry[],
+): number {
   const key = getSuggestionKey(suggestion);
   return entries.filter(({ foodId, name }) => getFoodKey(foodId, name) === key).length;
 }

@@ -23,16 +23,16 @@ export function getDueCue(
   elapsedMs: number,
 ): Cue | null {
   const { phase } = current;
-  const selectIfOnTime = (cue: Cue | null, dueMs: number): Cue | null =>
+  const selectDueCue = (cue: Cue | null, dueMs: number): Cue | null =>
     elapsedMs - dueMs <= MAX_CUE_DELAY_MS ? cue : null;
 
   if (current.isFinished)
-    return previous?.isFinished ? null : selectIfOnTime('final_bell', phase.endMs);
+    return previous?.isFinished ? null : selectDueCue('final_bell', phase.endMs);
   // A phase that begins during a pause, after a skip, gets its bell on resume.
   if (current.isPaused) return null;
   if (previous?.phase.index !== phase.index || previous.isPaused)
-    return selectIfOnTime(CUE_BY_PHASE[phase.kind], phase.startMs);
+    return selectDueCue(CUE_BY_PHASE[phase.kind], phase.startMs);
   if (current.isWarning && !previous.isWarning)
-    return selectIfOnTime('warning', phase.endMs - WARNING_MS);
+    return selectDueCue('warning', phase.endMs - WARNING_MS);
   return null;
 }

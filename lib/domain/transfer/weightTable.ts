@@ -112,7 +112,7 @@ function selectCells(
   columns: Columns,
   columnCount: number,
 ): Omit<WeightRow, 'rowNumber' | 'text'> {
-  const getCell = (index: number): string => cleanCell(cells[index] ?? '');
+  const getCell = (index: number): string => normalizeCell(cells[index] ?? '');
   const weightText = getCell(columns.weightIndex);
   const extraCells = cells.slice(columnCount);
   const hasSplitDecimal = /^\d+,\d/.test(`${weightText},${getCell(columns.weightIndex + 1)}`);
@@ -125,12 +125,12 @@ function selectCells(
     unit: findUnit(weightText) ?? findUnit(getCell(columns.unitIndex)) ?? columns.unit,
     isMisaligned:
       extraCells.length > 0 &&
-      (hasSplitDecimal || (followsOtherColumns && extraCells.some(cleanCell))),
+      (hasSplitDecimal || (followsOtherColumns && extraCells.some(normalizeCell))),
   };
 }
 
 /** Removes a spreadsheet's text prefix and invisible characters. A marker of no value becomes empty. */
-function cleanCell(cell: string): string {
+function normalizeCell(cell: string): string {
   return cell
     .normalize('NFKC')
     .replace(/[\u200B-\u200F]/g, '')

@@ -57,7 +57,7 @@ func (s *Store) PushRecords(ctx context.Context, userID string, changes []record
 // applyChanges uses one SELECT and one upsert. A repeated id is deferred
 // to a further pass, which sees the result of the first occurrence.
 func (p *pushTransaction) applyChanges(ctx context.Context, recordType *record.Type, indexes []int) error {
-	storedByID, err := p.selectStored(ctx, recordType, indexes)
+	storedByID, err := p.selectStoredRecords(ctx, recordType, indexes)
 	if err != nil {
 		return err
 	}
@@ -98,7 +98,7 @@ func (p *pushTransaction) resolveChanges(recordType *record.Type, indexes []int,
 	return columnValues
 }
 
-func (p *pushTransaction) selectStored(ctx context.Context, recordType *record.Type, indexes []int) (map[string]*record.Record, error) {
+func (p *pushTransaction) selectStoredRecords(ctx context.Context, recordType *record.Type, indexes []int) (map[string]*record.Record, error) {
 	args := []any{p.userID}
 	for _, index := range indexes {
 		args = append(args, p.changes[index].ID)
