@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { formatClock } from '@/lib/domain/common/duration';
 import {
   advanceClock,
   getButton,
@@ -51,8 +52,12 @@ test('running timer', async ({ page }) => {
 test('ten minutes without a strap', async ({ page }) => {
   await launchAsNewUser(page);
   await openTab(page, 'Timer');
-  while (await getButton(page, 'Increase Round length').isEnabled())
+  for (let workSec = 195; workSec <= 600; workSec += 15) {
     await pressButton(page, 'Increase Round length');
+    await expect(page.getByRole('group', { name: 'Round length' })).toHaveText(
+      formatClock(workSec),
+    );
+  }
   await page.clock.setFixedTime(Date.now());
   await pressButton(page, 'Start');
   await pressButton(page, 'Full screen');
