@@ -80,3 +80,13 @@ test('a long press on stop offers to save the rounds done', async ({ page }) => 
 
   await expect(page.getByRole('group', { name: 'Rounds 2' })).toBeVisible();
 });
+
+test('the stop sheet stays open when the phone rotates', async ({ page }) => {
+  await pressButton(page, 'Start 3 × 3:00');
+  await getButton(page, 'Hold to stop').click({ delay: 1200 });
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(getButton(page, 'Hide timer')).toBeHidden();
+
+  await expect(getButton(page, 'Keep going')).toBeVisible();
+});

@@ -74,11 +74,12 @@ test('a file over the limit gets a message that names it', async ({ page }) => {
 test("a run's route is shared as GPX", async ({ page }) => {
   const user = await createTestUser(API_URL);
   const samples = createSampleRecords();
+  samples.session.startAt = new Date(`${samples.session.localDate}T07:00`).toISOString();
   for (const type of ['session', 'route', 'heart_rate_series'])
     await user.pushRecords(type, [samples[type]]);
   await launchApp(page, user);
   await openTab(page, 'History');
-  await getButton(page, /^\w+ run/).click();
+  await getButton(page, /^Morning run/).click();
 
   await pressButton(page, 'Share route as GPX');
 

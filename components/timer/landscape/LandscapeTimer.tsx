@@ -22,9 +22,11 @@ const LONG_PRESS_MS = 1000;
 /** A tap anywhere pauses and shows the controls. A long press exits without pausing. */
 export function LandscapeTimer({
   plan,
+  onStop,
   onExit,
 }: {
   plan: TimerPlan;
+  onStop: () => void;
   onExit: () => void;
 }): ReactElement {
   const { colors } = useTheme();
@@ -62,7 +64,7 @@ export function LandscapeTimer({
             onPress={onExit}
           />
           <Stack isFlexible={width > height}>
-            <TimerControls />
+            <TimerControls onStop={onStop} />
           </Stack>
         </ControlGroup>
       )}

@@ -15,9 +15,11 @@ import { TimerHeader } from './TimerHeader';
 
 export function PortraitTimer({
   plan,
+  onStop,
   onFullScreen,
 }: {
   plan: TimerPlan;
+  onStop: () => void;
   onFullScreen: () => void;
 }): ReactElement {
   const { colors } = useTheme();
@@ -34,7 +36,7 @@ export function PortraitTimer({
         <TimerClock />
         <RoundProgress plan={plan} color="green" height={SPACING.sm} />
         {isStrapPaired && <HeartRateCard />}
-        <TimerControls />
+        <TimerControls onStop={onStop} />
       </ContentFrame>
     </View>
   );

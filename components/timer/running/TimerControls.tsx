@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -13,19 +13,17 @@ import { useIsTimerPaused, usePauseToggle, useTimer } from '@/hooks/timer/useTim
 import { useAction } from '@/hooks/ui/useAction';
 import { useShowToast } from '@/hooks/ui/useShowToast';
 import { getText } from '@/i18n/getText';
-import { StopSheet } from './StopSheet';
 
-export function TimerControls(): ReactElement {
+export function TimerControls({ onStop }: { onStop: () => void }): ReactElement {
   const { pauseTimer, skipPhase, saveRun } = useUserRuntime().timerStore.getState();
   const isPaused = useIsTimerPaused();
   const hasSaveFailed = useTimer((status) => status.hasSaveFailed);
   const showToast = useShowToast();
-  const [isStopping, setIsStopping] = useState(false);
   const pauseToggle = usePauseToggle();
   const save = useAction(saveRun);
   const skip = useAction(skipPhase);
   const stop = useAction(() => {
-    setIsStopping(true);
+    onStop();
     return pauseTimer();
   });
   if (hasSaveFailed) {
@@ -64,7 +62,6 @@ export function TimerControls(): ReactElement {
         label={getText('timer.running.skip')}
         onPress={skip.run}
       />
-      {isStopping && <StopSheet onClose={() => setIsStopping(false)} />}
     </Row>
   );
 }
